@@ -1,0 +1,1 @@
+export type EmergencyEvent = { type: 'emergency.ended'; emergencyId: string };

@@ -1,0 +1,1 @@
+export type MessageEvent = { type: 'message.new'; messageId: string };

@@ -1,0 +1,3 @@
+import type { RouteTable } from '../common/route';
+
+export const registrationRoutes = {} as const satisfies RouteTable;

@@ -1,0 +1,1 @@
+export type SyncEvent = { type: 'facts.stored'; sessionId: string };

@@ -1,0 +1,22 @@
+import { getNow, type Context } from './context';
+
+/** `userId` is null for work that the server does by itself. */
+type AuditContext = Context & { actor: { orgId: string; userId: string | null } };
+
+export interface AuditEntry {
+  /** `<subject kind>.<past participle>` in camel case, such as `session.created` or `user.rolesChanged`. */
+  action: `${string}.${string}`;
+  subjectId?: string;
+  /** Ids, counts, amounts and enum values only. Admins read the log, and it outlives a deleted child. */
+  details?: Record<string, string | number | boolean | string[] | null>;
+}
+
+export async function recordAudit(context: AuditContext, ...entries: AuditEntry[]): Promise<void> {
+  if (entries.length === 0) return;
+  const { orgId, userId } = context.actor;
+  const at = getNow(context);
+  await context.db
+    .insertInto('auditEntries')
+    .values(entries.map((entry) => ({ ...entry, orgId, userId, at, details: JSON.stringify(entry.details ?? {}) })))
+    .execute();
+}

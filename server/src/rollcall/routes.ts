@@ -1,0 +1,4 @@
+import { rollcallRoutes } from '@bunkbell/core/rollcall/routes';
+import { defineArea } from '../platform/area';
+
+export const rollcallArea = defineArea({ routes: rollcallRoutes, handlers: {} });
