@@ -1,0 +1,3 @@
+export type AlertPorts = object;
+
+export const realAlertPorts: AlertPorts = {};

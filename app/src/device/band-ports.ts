@@ -1,0 +1,3 @@
+export type BandPorts = object;
+
+export const realBandPorts: BandPorts = {};

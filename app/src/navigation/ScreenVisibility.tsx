@@ -1,0 +1,2 @@
+// The native navigators detach unfocused screens themselves.
+export { Fragment as ScreenVisibility } from 'react';

@@ -1,0 +1,88 @@
+import { CommonActions, type NavigationState } from '@react-navigation/native';
+import { ScrollView } from 'react-native';
+import { Button, GradientPanel, Icon, Logo, Row, Text, Touchable } from '../components/common';
+import { useStrings } from '../i18n/useStrings';
+import { createStyles } from '../theme/theme';
+import { RADII, SIZES, SPACING } from '../theme/tokens';
+import { MenuBadge } from './MenuBadge';
+import { navigationRef, openScreen } from './navigate';
+import { useMenus, useSide, type MenuItem } from './screen-registry';
+
+function openMenuItem({ name, tab }: MenuItem): void {
+  if (tab) return openScreen(name);
+  navigationRef.dispatch((state) =>
+    CommonActions.reset({ index: 1, routes: [...state.routes.slice(0, 1), { name }] } as NavigationState),
+  );
+}
+
+/** The names of the open screens, topmost first, with the current tab in place of the tab navigator. */
+function listOpenScreenNames(state: NavigationState | undefined): string[] {
+  return (state?.routes ?? [])
+    .map((route) => route.state?.routes[route.state.index ?? 0]?.name ?? route.name)
+    .reverse();
+}
+
+export function Sidebar({ navigationState }: { navigationState: NavigationState | undefined }) {
+  const t = useStrings('common');
+  const styles = useStyles();
+  const { sidebarItems } = useMenus(useSide());
+  const alarmItem = sidebarItems.find((item) => item.sidebar === 'alarm');
+  const linkItems = sidebarItems.filter((item) => item !== alarmItem);
+  const currentName = listOpenScreenNames(navigationState).find((name) =>
+    sidebarItems.some((item) => item.name === name),
+  );
+
+  return (
+    <GradientPanel role="navigation" style={styles.sidebar}>
+      <Row style={styles.brand}>
+        <Logo size={36} />
+        <Text variant="figure" color="white">
+          {t('appName')}
+        </Text>
+      </Row>
+      <ScrollView>
+        {linkItems.map((item) => {
+          const isCurrent = item.name === currentName;
+          const color = isCurrent ? 'white' : 'softWhite';
+          return (
+            <Touchable
+              key={item.name}
+              aria-current={isCurrent && 'page'}
+              onPress={() => openMenuItem(item)}
+              style={[styles.link, isCurrent && styles.currentLink]}
+            >
+              <Icon name={isCurrent ? item.icon : `${item.icon}-outline`} color={color} />
+              <Text variant="strong" color={color} style={styles.label}>
+                {item.getLabel()}
+              </Text>
+              {item.useBadgeCount && <MenuBadge useCount={item.useBadgeCount} />}
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      {alarmItem && (
+        <Button
+          variant="danger"
+          icon={alarmItem.icon}
+          label={alarmItem.getLabel()}
+          onPress={() => openMenuItem(alarmItem)}
+        />
+      )}
+    </GradientPanel>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sidebar: { width: SIZES.sidebar, paddingHorizontal: SPACING.md + 2, paddingVertical: SPACING.xxl, gap: SPACING.xl },
+  brand: { paddingHorizontal: SPACING.sm + 2 },
+  link: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACING.md + 2,
+    borderRadius: RADII.field,
+  },
+  currentLink: { backgroundColor: colors.glass },
+  label: { flex: 1 },
+}));

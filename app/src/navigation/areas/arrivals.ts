@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type ArrivalsParamList = Record<never, never>;
+
+export const arrivalsArea: AppArea<ArrivalsParamList> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type ImportsParamList = Record<never, never>;
+
+export const importsArea: AppArea<ImportsParamList> = { screens: {} };

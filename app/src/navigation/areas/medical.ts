@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type MedicalParamList = Record<never, never>;
+
+export const medicalArea: AppArea<MedicalParamList> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type MessagesParamList = Record<never, never>;
+
+export const messagesArea: AppArea<MessagesParamList> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type RegistrationParamList = Record<never, never>;
+
+export const registrationArea: AppArea<RegistrationParamList> = { screens: {} };

@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type ScheduleParamList = Record<never, never>;
+
+export const scheduleArea: AppArea<ScheduleParamList> = { screens: {} };

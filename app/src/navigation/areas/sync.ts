@@ -1,0 +1,5 @@
+import type { AppArea } from '../area';
+
+export type SyncParamList = Record<never, never>;
+
+export const syncArea: AppArea<SyncParamList> = { screens: {} };
