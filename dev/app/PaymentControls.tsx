@@ -1,0 +1,3 @@
+export function PaymentControls() {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { realAlertPorts as standInAlertPorts } from '@bunkbell/app/src/device/alert-ports';

@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { getLaunchOptions } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test',
+  globalSetup: './test/support/databases.ts',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000 },
+  projects: [
+    { name: 'browser', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screens/screenshots.ts' },
+  ],
+});

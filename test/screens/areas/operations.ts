@@ -1,0 +1,1 @@
+export default [{ name: 'manage', login: 'admin', path: '/manage' }];
