@@ -1,1 +1,40 @@
-export default {} as const;
+export default {
+  questions: {
+    allergies: 'Allergies',
+    conditions: 'Conditions',
+    medications: 'Medications',
+    dietary: 'Dietary needs',
+    gpDetails: 'GP details',
+  },
+  commonAllergies: {
+    peanuts: 'Peanuts',
+    treeNuts: 'Tree nuts',
+    milk: 'Milk',
+    eggs: 'Eggs',
+    wheat: 'Wheat',
+    sesame: 'Sesame',
+    fish: 'Fish',
+    shellfish: 'Shellfish',
+    soya: 'Soya',
+    penicillin: 'Penicillin',
+    stings: 'Insect stings',
+    latex: 'Latex',
+  },
+  form: {
+    none: 'None',
+    otherAllergies: 'Other allergies',
+    otherAllergiesHint: 'One on each line. Describe severe reactions under Conditions.',
+    medicine: 'Medicine {{number}}',
+    removeMedicine: 'Remove medicine {{number}}',
+    addMedicine: 'Add a medicine',
+    dose: 'Dose',
+    dosePlaceholder: 'Such as 10 mg or 2 puffs',
+    schedule: 'When and how it is taken',
+    schedulePlaceholder: 'Such as with breakfast',
+    placeholders: {
+      conditions: 'Asthma, epilepsy, anxiety, or anything else the medic should know',
+      dietary: 'Vegetarian, halal, coeliac…',
+      gpDetails: 'Doctor, surgery and phone number',
+    },
+  },
+} as const;

@@ -1,0 +1,27 @@
+import type { MedicalAnswers, MedicalProfile } from '@bunkbell/core/medical/profile';
+import { sql } from 'kysely';
+import type { Context } from '../platform/context';
+import { ForbiddenError } from '../platform/errors';
+
+/** One row per child, with blank answers for a child who has no profile yet. */
+export function selectProfiles(context: Pick<Context, 'db'>) {
+  return context.db
+    .selectFrom('children')
+    .leftJoin('medicalProfiles', 'medicalProfiles.childId', 'children.id')
+    .select([
+      'children.id as childId',
+      'allergies',
+      'medicalProfiles.updatedAt',
+      sql<MedicalAnswers['medications']>`medications`.as('medications'),
+      sql<string>`coalesce(conditions, '')`.as('conditions'),
+      sql<string>`coalesce(dietary, '')`.as('dietary'),
+      sql<string>`coalesce(gp_details, '')`.as('gpDetails'),
+      sql<boolean>`coalesce(is_complete, false)`.as('isComplete'),
+    ]);
+}
+
+export function getMedicalProfile(context: Context, { id }: { id: string }): Promise<MedicalProfile> {
+  return selectProfiles(context)
+    .where('children.id', '=', id)
+    .executeTakeFirstOrThrow(() => new ForbiddenError());
+}

@@ -1,0 +1,121 @@
+import {
+  describeMedication,
+  listChangedQuestions,
+  medicalAnswersSchema,
+  type MedicalAnswers,
+  type MedicalInput,
+  type MedicalProfile,
+  type Medication,
+} from '@bunkbell/core/medical/profile';
+import { uniqBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import { recordAudit } from '../platform/audit';
+import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
+import { notifyGuardians } from '../platform/recipients';
+import { assertNoEditConflict } from './edit-conflicts';
+import { notifyMedics } from './notify-medics';
+import { getMedicalProfile } from './read-profile';
+
+// `medications` is optional in requests, so omitting it must not leave a profile incomplete.
+const INITIAL_ANSWERS: MedicalAnswers = {
+  allergies: null,
+  conditions: '',
+  medications: [],
+  dietary: '',
+  gpDetails: '',
+};
+
+/** An unchanged medication keeps its id, and with it the medic's review. An edited one is a new request. */
+function assignMedicationIds(medications: Medication[], stored: MedicalAnswers): MedicalAnswers['medications'] {
+  const storedIds = new Map(stored.medications?.map((medication) => [describeMedication(medication), medication.id]));
+  return uniqBy(medications, describeMedication).map((medication) => ({
+    ...medication,
+    id: storedIds.get(describeMedication(medication)) ?? randomUUID(),
+  }));
+}
+
+function applyInput(stored: MedicalAnswers, input: MedicalInput): MedicalAnswers {
+  const { allergies, conditions, medications, dietary, gpDetails } = { ...stored, ...input };
+  return {
+    allergies,
+    conditions: conditions ?? '',
+    medications: medications && assignMedicationIds(medications, stored),
+    dietary: dietary ?? '',
+    gpDetails: gpDetails ?? '',
+  };
+}
+
+async function upsertProfile(context: ActorContext, childId: string, answers: MedicalAnswers, updatedAt: string) {
+  const columns = { ...answers, medications: answers.medications && JSON.stringify(answers.medications), updatedAt };
+  await context.db
+    .insertInto('medicalProfiles')
+    .values({ ...columns, childId, orgId: context.actor.orgId })
+    .onConflict((conflict) => conflict.column('childId').doUpdateSet(columns))
+    .execute();
+}
+
+async function isChildInSession(context: ActorContext, childId: string): Promise<boolean> {
+  const registrations = await context.db
+    .selectFrom('registrations')
+    .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
+    .select(['registrations.status', 'sessions.status as sessionStatus', 'sessions.startDate'])
+    .where('childId', '=', childId)
+    .where('registrations.status', 'in', ['submitted', 'accepted', 'checkedIn', 'checkedOut'])
+    .where('sessions.status', '<>', 'closed')
+    .execute();
+  return registrations.some(
+    ({ status, sessionStatus, startDate }) =>
+      status === 'checkedIn' || sessionStatus === 'running' || startDate <= getToday(context),
+  );
+}
+
+async function recordChange(context: ActorContext, stored: MedicalProfile, answers: MedicalAnswers, at: string) {
+  const { childId } = stored;
+  const { orgId, userId } = context.actor;
+  const isUnseen = context.scope === 'family' && (await isChildInSession(context, childId));
+  const before = JSON.stringify(medicalAnswersSchema.parse(stored));
+  await context.db
+    .insertInto('medicalChanges')
+    .values({ orgId, childId, byUserId: userId, at, before, after: JSON.stringify(answers), isUnseen })
+    .execute();
+  await recordAudit(context, { action: 'medicalRecord.updated', subjectId: childId });
+  await notifyGuardians(context, [{ childId }]);
+  if (isUnseen) {
+    await notifyMedics(context, orgId, {
+      title: 'Medical details changed',
+      body: 'A parent has changed the medical details of a child in a current session.',
+      screenPath: '/medical?tab=changes',
+    });
+  }
+}
+
+/** Saves in the caller's transaction. With `isNewChild`, for a child created in that transaction, it is one statement. */
+export async function saveMedicalProfile(
+  context: ActorContext,
+  childId: string,
+  input: MedicalInput,
+  { isNewChild = false } = {},
+): Promise<void> {
+  if (isNewChild) return upsertProfile(context, childId, applyInput(INITIAL_ANSWERS, input), getNow(context));
+
+  // Locks the child's row, because the profile's row may not exist yet.
+  await context.db.selectFrom('children').select('id').where('id', '=', childId).forNoKeyUpdate().execute();
+  const stored = await getMedicalProfile(context, { id: childId });
+  const answers = applyInput(stored.updatedAt ? stored : INITIAL_ANSWERS, input);
+  // updatedAt doubles as the version, so it increases even when the clock does not.
+  const earliestTime = stored.updatedAt ? Date.parse(stored.updatedAt) + 1 : 0;
+  const updatedAt = new Date(Math.max(context.clock.now().getTime(), earliestTime)).toISOString();
+
+  if (listChangedQuestions(stored, answers).length > 0) {
+    await assertNoEditConflict(context, stored, answers, input.updatedAt);
+    await recordChange(context, stored, answers, updatedAt);
+  }
+  await upsertProfile(context, childId, answers, updatedAt);
+}
+
+export function updateMedicalProfile(outerContext: ActorContext, { id, ...input }: MedicalInput & { id: string }) {
+  return runInTransaction(outerContext, async (context) => {
+    await saveMedicalProfile(context, id, input);
+    return getMedicalProfile(context, { id });
+  });
+}
