@@ -1,0 +1,74 @@
+import type { Allocations, Camper, Group, Room } from '@bunkbell/core/allocation/schemas';
+import type { Page } from '@bunkbell/core/common/paging';
+import { sql, type SqlBool } from 'kysely';
+import type { Context } from '../platform/context';
+
+interface SessionInput {
+  sessionId: string;
+}
+
+// Numeric, so that Birch 2 sorts before Birch 10.
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+export function selectGroups(context: Context) {
+  return context.db
+    .selectFrom('groups')
+    .leftJoin('users as leader', 'leader.id', 'groups.leaderId')
+    .selectAll('groups')
+    .select([
+      'leader.name as leaderName',
+      sql<number>`(select count(*) from registrations where group_id = groups.id)`.as('childCount'),
+    ])
+    .where('groups.deletedAt', 'is', null);
+}
+
+export async function listGroups(context: Context, { sessionId }: SessionInput): Promise<Page<Group>> {
+  const groups = await selectGroups(context).where('groups.sessionId', '=', sessionId).orderBy('groups.id').execute();
+  return { items: groups.sort((first, second) => nameCollator.compare(first.name, second.name)), nextCursor: null };
+}
+
+export async function listRooms(context: Context, { sessionId }: SessionInput): Promise<Page<Room>> {
+  const rooms = await context.db
+    .selectFrom('rooms')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .orderBy('id')
+    .execute();
+  rooms.sort(
+    (first, second) =>
+      nameCollator.compare(first.building, second.building) || nameCollator.compare(first.name, second.name),
+  );
+  return { items: rooms, nextCursor: null };
+}
+
+function listCampers(context: Context, { sessionId }: SessionInput): Promise<Camper[]> {
+  return context.db
+    .selectFrom('registrations')
+    .innerJoin('children', 'children.id', 'registrations.childId')
+    .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
+    .select([
+      'registrations.id as registrationId',
+      'registrations.groupId',
+      'registrations.roomId',
+      'children.id as childId',
+      'children.firstName',
+      'children.lastName',
+      'children.photoId',
+      'children.gender',
+      sql<number>`date_part('year', age(sessions.start_date::timestamp, children.dob::timestamp))`.as('age'),
+    ])
+    .where('registrations.sessionId', '=', sessionId)
+    .where(sql<SqlBool>`holds_place(registrations.status)`)
+    .orderBy('children.dob', 'desc')
+    .orderBy('registrations.id')
+    .execute();
+}
+
+export async function getAllocations(context: Context, input: SessionInput): Promise<Allocations> {
+  const [campers, rooms, groups] = await Promise.all([
+    listCampers(context, input),
+    listRooms(context, input),
+    listGroups(context, input),
+  ]);
+  return { campers, rooms: rooms.items, groups: groups.items };
+}
