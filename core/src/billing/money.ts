@@ -4,6 +4,7 @@ import { DOCUMENT_LOCALE } from '../common/date-format';
 export type AmountMinor = number;
 
 const formatterCache = new Map<string, Intl.NumberFormat>();
+const decimalsCache = new Map<string, number>();
 
 function getCurrencyFormatter(currency: string, locale: string): Intl.NumberFormat {
   const cacheKey = `${locale}:${currency}`;
@@ -13,11 +14,25 @@ function getCurrencyFormatter(currency: string, locale: string): Intl.NumberForm
 }
 
 export function getCurrencyDecimals(currency: string): number {
-  return getCurrencyFormatter(currency, DOCUMENT_LOCALE).resolvedOptions().maximumFractionDigits ?? 2;
+  const decimals =
+    decimalsCache.get(currency) ??
+    getCurrencyFormatter(currency, DOCUMENT_LOCALE).resolvedOptions().maximumFractionDigits ??
+    2;
+  decimalsCache.set(currency, decimals);
+  return decimals;
+}
+
+/** 100 for GBP, 1 for JPY and 1,000 for KWD. */
+export function getMinorUnitsPerMajor(currency: string): AmountMinor {
+  return 10 ** getCurrencyDecimals(currency);
 }
 
 /** Formats for display, with a typographic minus sign for credits. */
 export function formatMoney(amountMinor: AmountMinor, currency: string, locale = DOCUMENT_LOCALE): string {
-  const amountMajor = Math.abs(amountMinor) / 10 ** getCurrencyDecimals(currency);
+  const amountMajor = Math.abs(amountMinor) / getMinorUnitsPerMajor(currency);
   return (amountMinor < 0 ? '−' : '') + getCurrencyFormatter(currency, locale).format(amountMajor);
+}
+
+export function sumAmounts(lines: readonly { amountMinor: AmountMinor }[]): AmountMinor {
+  return lines.reduce((sum, line) => sum + line.amountMinor, 0);
 }

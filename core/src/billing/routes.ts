@@ -1,3 +1,4 @@
 import type { RouteTable } from '../common/route';
+import { feeRoutes } from './fee-routes';
 
-export const billingRoutes = {} as const satisfies RouteTable;
+export const billingRoutes = { ...feeRoutes } as const satisfies RouteTable;
