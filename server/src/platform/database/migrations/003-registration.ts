@@ -23,6 +23,11 @@ create table children (
 create index on children (org_id, search_name);
 create index on children (parent_id);
 
+create table child_photos (
+  child_id uuid primary key references children on delete cascade,
+  jpeg bytea not null
+);
+
 -- Every guardian of a child, including the first one, whom children.parent_id names.
 create table guardians (
   child_id uuid not null references children on delete cascade,
@@ -40,11 +45,26 @@ create table registrations (
   status registration_status not null,
   -- [{ key, text, required, granted, byUserId, at }]
   consents jsonb not null default '[]',
+  -- Orders the waitlist. Unlike created_at, it does not depend on the clocks of the server processes.
+  sequence_number bigint generated always as identity,
   created_at timestamptz not null default clock_timestamp()
 );
 create unique index registrations_one_live on registrations (child_id, session_id) where status <> 'cancelled';
 create index on registrations (session_id, status);
 create index on registrations (child_id);
+create index on registrations (session_id, sequence_number) where status = 'waitlisted';
+
+-- The history of a registration. It is deleted with the child, because a note can name people.
+create table status_changes (
+  id bigint generated always as identity primary key,
+  registration_id uuid not null references registrations,
+  child_id uuid not null references children on delete cascade,
+  status registration_status not null,
+  user_id uuid not null references users,
+  note text not null default '',
+  at timestamptz not null
+);
+create index on status_changes (child_id);
 
 -- A checked-out child keeps their place, because they can be checked in again.
 create function holds_place(status registration_status) returns boolean language sql immutable
@@ -63,6 +83,11 @@ begin
 end $$;
 
 -- A registration is never deleted and never changes session.
-create trigger update_session_counters after insert or update of status on registrations
+create trigger count_status_change after update of status on registrations
+for each row execute function update_session_counters();
+
+-- Deferred, so that a submit locks the session's row only during its commit. When the last place has gone meanwhile,
+-- the commit fails on sessions_within_capacity.
+create constraint trigger count_new_registration after insert on registrations deferrable initially deferred
 for each row execute function update_session_counters();
 `;
