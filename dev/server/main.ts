@@ -29,7 +29,13 @@ function startExpo(apiUrl: string) {
     {
       cwd: path.resolve(import.meta.dirname, '..'),
       stdio: 'inherit',
-      env: { ...process.env, EXPO_PUBLIC_SERVER_URL: apiUrl, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_SERVER_URL: apiUrl,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_NO_METRO_LAZY: '1',
+      },
     },
   );
 }

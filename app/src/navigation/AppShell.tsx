@@ -1,8 +1,7 @@
-import { hasAnyRole } from '@bunkbell/core/accounts/roles';
 import { DarkTheme, DefaultTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { t } from 'i18next';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { joinDetails } from '../components/common';
@@ -11,16 +10,12 @@ import { ToastHost } from '../components/common/ToastHost';
 import { useSignInStore } from '../store/sign-in-store';
 import { COLORS } from '../theme/colors';
 import { createStyles, useIsWide, useThemeName } from '../theme/theme';
-import { APP_AREAS } from './areas';
+import { AreaRuntimes } from './AreaRuntimes';
 import { createLinkingOptions } from './linking';
 import { navigationRef } from './navigate';
 import { RootNavigator } from './RootNavigator';
 import { findMenuEntry } from './screen-registry';
 import { Sidebar } from './Sidebar';
-
-const RUNTIMES = APP_AREAS.flatMap(({ runtime }) =>
-  runtime ? [{ roles: runtime.roles, Runtime: lazy(runtime.load) }] : [],
-);
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: COLORS.light.ground } },
@@ -29,14 +24,6 @@ const NAVIGATION_THEMES = {
 
 function formatDocumentTitle(_options: unknown, route: { name: string } | undefined): string {
   return joinDetails(route && findMenuEntry(route.name)?.getLabel(), t('appName'));
-}
-
-function AreaRuntimes() {
-  const user = useSignInStore((state) => state.signIn?.profile.user);
-  if (!user) return null;
-  return RUNTIMES.map(({ roles, Runtime }, index) => (
-    <Suspense key={`${user.id}:${index}`}>{hasAnyRole(user.roles, roles) && <Runtime />}</Suspense>
-  ));
 }
 
 export function AppShell() {

@@ -1,11 +1,15 @@
+import { hasAnyRole } from '@bunkbell/core/accounts/roles';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { queryClient } from '../services/query-client';
 import { usePreferencesStore } from '../store/preferences-store';
 import { useIsWide } from '../theme/theme';
 import { FloatingTabBar } from './FloatingTabBar';
+import { createComponentQuery } from './lazy-components';
 import { TABS_ROUTE_NAME } from './navigate';
 import { SCREEN_COMPONENTS } from './screen-components';
-import { findMenuEntry, useAccessibleScreens, useMenus, useSide } from './screen-registry';
+import { findMenuEntry, useAccessibleScreens, useMenus, useSide, type RegisteredScreen } from './screen-registry';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
@@ -38,8 +42,17 @@ function TabNavigator() {
   );
 }
 
+/** Loads the code of the screens that staff and medics use in the field, so that they open without a network. */
+function prefetchFieldScreens(screens: RegisteredScreen[]): void {
+  for (const { name, access, load } of screens) {
+    const isFieldScreen = typeof access !== 'string' && hasAnyRole(access, ['staff', 'medic']);
+    if (isFieldScreen) void queryClient.prefetchQuery(createComponentQuery(name, load));
+  }
+}
+
 export function RootNavigator() {
   const screens = useAccessibleScreens();
+  useEffect(() => prefetchFieldScreens(screens), [screens]);
   const stackScreens = screens.filter((screen) => !screen.menu?.tab);
   return (
     // `lastUnhandled` opens a link that needed a sign-in as soon as the user has signed in.

@@ -5,7 +5,7 @@ import type { IconName } from '../components/common';
 import type { Side } from '../store/preferences-store';
 import type { Tone } from '../theme/colors';
 
-type ComponentLoader = () => Promise<{ default: ComponentType }>;
+export type ComponentLoader = () => Promise<{ default: ComponentType }>;
 
 /** An icon that has an `-outline` variant, which menus show at rest. */
 type MenuIconName<Name = IconName> = Name extends `${infer FilledName extends IconName}-outline` ? FilledName : never;

@@ -8,7 +8,7 @@ import { pruneImageCache } from '../storage/image-cache';
 import { secureStorage } from '../storage/secure-storage';
 import { clearUserValues, readUserValue, writeUserValue } from '../storage/user-storage';
 import { clearSignIn, getToken, useSignInStore } from '../store/sign-in-store';
-import { queryClient } from './query-client';
+import { clearUserQueries } from './query-client';
 
 const TOKEN_KEY = 'bunkbell.token';
 const PROFILE_KEY = 'profile';
@@ -55,7 +55,7 @@ export async function signOut(): Promise<void> {
 
 /** Removes from the device everything that was downloaded or drafted under `profile`. */
 export async function clearUserData(profile: Profile): Promise<void> {
-  queryClient.clear();
+  clearUserQueries();
   await Promise.all([
     secureStorage.removeItem(TOKEN_KEY),
     clearUserValues(),

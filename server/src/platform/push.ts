@@ -1,5 +1,6 @@
 import { withTimeout } from 'es-toolkit';
 import type { Context } from './context';
+import { trackGatewayCall } from './gateway-health';
 import { enqueueJobs, type Job } from './jobs/queue';
 
 const PUSH_TIMEOUT_MS = 15_000;
@@ -14,7 +15,11 @@ export interface PushNotification {
 }
 
 export async function sendPush(context: Context, { userIds, title, body, data }: PushNotification): Promise<void> {
-  await withTimeout(async () => context.gateways.push?.send(userIds, title, body, data), PUSH_TIMEOUT_MS);
+  const gateway = context.gateways.push;
+  if (!gateway) return;
+  await trackGatewayCall(context, 'push', () =>
+    withTimeout(() => gateway.send(userIds, title, body, data), PUSH_TIMEOUT_MS),
+  );
 }
 
 export const sendPushJob: Job<PushNotification> = { name: 'sendPush', run: sendPush };

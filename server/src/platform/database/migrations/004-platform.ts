@@ -18,6 +18,13 @@ create index on mails (reference) where reference is not null;
 create index on mails (child_id) where child_id is not null;
 create index on mails (org_id, created_at);
 
+-- The most recent call to each of the operator's modules.
+create table gateway_calls (
+  gateway text primary key,
+  has_succeeded boolean not null,
+  at timestamptz not null
+);
+
 create table audit_entries (
   id bigint generated always as identity primary key,
   org_id uuid not null references organisations,
