@@ -12,6 +12,7 @@ create table outings (
   constraint outings_group_in_session foreign key (session_id, group_id) references groups (session_id, id) on delete cascade
 );
 create index on outings (session_id, start_at);
+create index on outings (org_id, end_at);
 
 create table roster_shifts (
   id uuid primary key default gen_random_uuid(),
@@ -23,4 +24,5 @@ create table roster_shifts (
   end_at timestamptz not null check (end_at > start_at)
 );
 create index on roster_shifts (session_id, start_at);
+create index on roster_shifts (org_id, end_at);
 `;
