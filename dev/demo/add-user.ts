@@ -1,13 +1,33 @@
-import { foldSearchText } from '@bunkbell/core/common/search';
+import { accountsRoutes } from '@bunkbell/core/accounts/routes';
+import { hashPassword } from '@bunkbell/server/accounts/passwords';
+import { redeemLink } from '@bunkbell/server/accounts/set-password';
+import type { MailContent } from '@bunkbell/server/platform/mail/render-mail';
+import { extractLinkToken } from '@bunkbell/core/accounts/link-token';
 import type { DemoCamp } from './demo-camp';
-import { DEMO_ORGANISATION_ID, type DemoPerson } from './logins';
+import { DEMO_PASSWORD, type DemoPerson } from './logins';
 
-/** Gives `person` an account in the demo camp, and returns their signed-in caller. */
+// Hashed once, because argon2 would otherwise dominate the seeding time.
+let demoPasswordHash: Promise<string> | undefined;
+
+/** Follows `inviteLink` as `person`, and returns their signed-in caller. */
+export async function acceptDemoInvite(camp: DemoCamp, inviteLink: string, { phone }: DemoPerson) {
+  demoPasswordHash ??= hashPassword(DEMO_PASSWORD);
+  const link = { token: extractLinkToken(inviteLink) ?? '', purpose: 'invite' } as const;
+  const { userId } = await redeemLink(camp.server.context, link, await demoPasswordHash);
+  const caller = await camp.signInUser(userId);
+  await caller.call(accountsRoutes.updateProfile, { phone });
+  return caller;
+}
+
+/** Invites `person` to the demo camp, accepts the invite, and returns their signed-in caller. */
 export async function addDemoUser(camp: DemoCamp, person: DemoPerson) {
-  const user = await camp.db
-    .insertInto('users')
-    .values({ ...person, orgId: DEMO_ORGANISATION_ID, searchName: foldSearchText(person.name) })
-    .returning('id')
+  const admin = await camp.signInAs('admin');
+  const { id } = await admin.call(accountsRoutes.createInvite, person);
+  const { content } = await camp.db
+    .selectFrom('mails')
+    .select('content')
+    .where('reference', '=', `invite:${id}`)
+    .$narrowType<{ content: Required<MailContent> }>()
     .executeTakeFirstOrThrow();
-  return camp.signInUser(user.id);
+  return acceptDemoInvite(camp, content.action.screenPath, person);
 }

@@ -1,23 +1,39 @@
 import { emptySchema, type RouteTable } from '../common/route';
-import { ALL_ROLES } from './roles';
-import { profileSchema } from './schemas';
+import { organisationFieldsSchema } from './inputs';
+import { ownAccountRoutes } from './own-account-routes';
+import { peopleRoutes } from './people-routes';
+import { OFFICE_ROLES } from './roles';
+import { organisationSchema, setupSchema } from './schemas';
+import * as z from 'zod';
 
 export const accountsRoutes = {
-  getProfile: {
-    method: 'GET',
-    path: '/me',
-    summary: 'The signed-in user and their organisation',
-    access: ALL_ROLES,
-    input: emptySchema,
-    output: profileSchema,
+  ...ownAccountRoutes,
+  ...peopleRoutes,
+  updateOrganisation: {
+    method: 'PATCH',
+    path: '/organisation',
+    summary: 'Change the organisation’s settings. The currency is fixed from the first charge',
+    access: ['admin'],
+    input: organisationFieldsSchema.partial(),
+    output: organisationSchema,
   },
-  signOut: {
-    method: 'POST',
-    path: '/auth/logout',
-    summary: 'Revoke the calling token',
-    access: ALL_ROLES,
+  getRegionOptions: {
+    method: 'GET',
+    path: '/organisation/region-options',
+    summary: 'The time zones and currencies that the server supports',
+    access: ['admin'],
     input: emptySchema,
-    output: emptySchema,
-    skipsChangeEvent: true,
+    output: z.object({
+      timezones: z.array(z.string()),
+      currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+    }),
+  },
+  getSetup: {
+    method: 'GET',
+    path: '/organisation/setup',
+    summary: 'The organisation’s progress towards its first open session',
+    access: OFFICE_ROLES,
+    input: emptySchema,
+    output: setupSchema,
   },
 } as const satisfies RouteTable;

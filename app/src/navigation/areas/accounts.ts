@@ -1,5 +1,34 @@
+import { ALL_ROLES } from '@bunkbell/core/accounts/roles';
+import { t } from 'i18next';
 import type { AppArea } from '../area';
 
-export type AccountsParamList = Record<never, never>;
+export type AccountsParamList = {
+  SignIn: undefined;
+  ForgotPassword: undefined;
+  AcceptInvite: { token?: string } | undefined;
+  ResetPassword: { token?: string } | undefined;
+  Account: undefined;
+};
 
-export const accountsArea: AppArea<AccountsParamList> = { screens: {} };
+export const accountsArea: AppArea<AccountsParamList> = {
+  screens: {
+    SignIn: { path: 'sign-in', access: 'signedOut', load: () => import('../../screens/accounts/SignInScreen') },
+    ForgotPassword: {
+      path: 'forgot-password',
+      access: 'anyone',
+      load: () => import('../../screens/accounts/ForgotPasswordScreen'),
+    },
+    AcceptInvite: { path: 'invite', access: 'anyone', load: () => import('../../screens/accounts/AcceptInviteScreen') },
+    ResetPassword: {
+      path: 'reset-password',
+      access: 'anyone',
+      load: () => import('../../screens/accounts/ResetPasswordScreen'),
+    },
+    Account: {
+      path: 'account',
+      access: ALL_ROLES,
+      load: () => import('../../screens/accounts/AccountScreen'),
+      menu: { getLabel: () => t('accounts:account.title'), icon: 'person', order: 90, tab: 'both' },
+    },
+  },
+};

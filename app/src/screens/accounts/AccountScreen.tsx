@@ -1,0 +1,152 @@
+import { accountsRoutes } from '@bunkbell/core/accounts/routes';
+import type { Organisation, User } from '@bunkbell/core/accounts/schemas';
+import { useState } from 'react';
+import { Linking } from 'react-native';
+import { callApi } from '../../api/client';
+import { describeRoles } from '../../components/accounts/describe-person';
+import {
+  Avatar,
+  Button,
+  CardList,
+  Column,
+  confirmAction,
+  GlassCard,
+  ListRow,
+  Row,
+  Screen,
+  Section,
+  Segmented,
+  Text,
+} from '../../components/common';
+import { useProfile } from '../../hooks/useProfile';
+import { useStrings } from '../../i18n/useStrings';
+import { openScreen } from '../../navigation/navigate';
+import { useMenus, useSide } from '../../navigation/screen-registry';
+import { signOut } from '../../services/sign-in';
+import { usePreferencesStore, type ThemePreference } from '../../store/preferences-store';
+import { ChangePasswordSheet } from './ChangePasswordSheet';
+import { OwnDetailsSheet } from './OwnDetailsSheet';
+
+const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
+
+function UserSummary({ user }: { user: User }) {
+  return (
+    <GlassCard>
+      <Row gap="lg">
+        <Avatar name={user.name} size={60} />
+        <Column grow gap="none">
+          <Text variant="figure" color="white">
+            {user.name}
+          </Text>
+          <Text variant="small" color="softWhite">
+            {user.email}
+          </Text>
+          <Text variant="smallStrong" color="paleAmber">
+            {describeRoles(user.roles)}
+          </Text>
+        </Column>
+      </Row>
+    </GlassCard>
+  );
+}
+
+function SideSwitch() {
+  const t = useStrings('accounts');
+  const otherSide = useSide() === 'team' ? 'family' : 'team';
+  const firstTab = useMenus(otherSide).tabItems.find((item) => item.tab === otherSide);
+  if (!firstTab) return null;
+  return (
+    <CardList>
+      <ListRow
+        icon="swap-horizontal"
+        tone="warning"
+        title={t(`account.switchTo.${otherSide}.title`)}
+        subtitle={t(`account.switchTo.${otherSide}.text`)}
+        onPress={() => openScreen(firstTab.name)}
+      />
+    </CardList>
+  );
+}
+
+function CampContact({ organisation: { name, contactEmail, contactPhone } }: { organisation: Organisation }) {
+  const t = useStrings('accounts');
+  if (!contactEmail && !contactPhone) return null;
+  return (
+    <Section title={name}>
+      <CardList>
+        {contactPhone ? (
+          <ListRow
+            icon="call"
+            tone="good"
+            title={t('account.callCamp')}
+            subtitle={contactPhone}
+            onPress={() => Linking.openURL(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
+          />
+        ) : null}
+        {contactEmail ? (
+          <ListRow
+            icon="mail"
+            tone="good"
+            title={t('account.emailCamp')}
+            subtitle={contactEmail}
+            onPress={() => Linking.openURL(`mailto:${contactEmail}`)}
+          />
+        ) : null}
+      </CardList>
+    </Section>
+  );
+}
+
+export default function AccountScreen() {
+  const t = useStrings('accounts');
+  const { user, organisation } = useProfile();
+  const theme = usePreferencesStore((preferences) => preferences.theme);
+  const [openSheet, setOpenSheet] = useState<'details' | 'password'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  async function signOutEverywhere(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      icon: 'phone-portrait',
+      title: t('account.signOutEverywhereTitle'),
+      text: t('account.signOutEverywhereText'),
+      confirmLabel: t('account.signOutEverywhere'),
+    });
+    if (!isConfirmed) return;
+    await callApi(accountsRoutes.signOutOtherDevices, {});
+    await signOut();
+  }
+
+  return (
+    <Screen title={t('account.title')} subtitle={organisation.name} hero={<UserSummary user={user} />}>
+      <SideSwitch />
+      <Section title={t('account.details')}>
+        <CardList>
+          <ListRow
+            icon="person"
+            title={t('account.nameAndPhone')}
+            subtitle={user.phone ?? t('account.addPhone')}
+            onPress={() => setOpenSheet('details')}
+          />
+          <ListRow icon="key" title={t('account.changePassword')} onPress={() => setOpenSheet('password')} />
+          <ListRow
+            icon="phone-portrait"
+            title={t('account.signOutEverywhere')}
+            subtitle={t('account.signOutEverywhereHint')}
+            onPress={signOutEverywhere}
+          />
+        </CardList>
+      </Section>
+      <Section title={t('account.theme')}>
+        <Segmented
+          options={THEME_PREFERENCES.map((value) => ({ value, label: t(`account.themes.${value}`) }))}
+          value={theme}
+          onChange={(value) => usePreferencesStore.setState({ theme: value })}
+        />
+      </Section>
+      <CampContact organisation={organisation} />
+      <Button variant="dangerOutline" icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
+      {openSheet === 'details' && <OwnDetailsSheet onClose={closeSheet} />}
+      {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}

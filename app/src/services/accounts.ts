@@ -1,0 +1,14 @@
+import { accountsRoutes } from '@bunkbell/core/accounts/routes';
+import type { LinkPurpose } from '@bunkbell/core/accounts/schemas';
+import { useQuery } from '@tanstack/react-query';
+import { callApi } from '../api/client';
+
+/** Whom a link is for. It is read once, because a refresh just after the link's use would report it as used. */
+export function useLinkHolder(purpose: LinkPurpose, token: string) {
+  return useQuery({
+    queryKey: ['linkHolder', token],
+    queryFn: () => callApi(accountsRoutes.checkLink, { purpose, token }),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
