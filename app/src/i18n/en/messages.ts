@@ -1,1 +1,6 @@
-export default {} as const;
+export default {
+  emailCopies: {
+    label: 'Email me a copy of each message',
+    description: 'Emails about places and payments always come.',
+  },
+} as const;
