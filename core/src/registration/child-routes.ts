@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema } from '../common/fields';
 import { createPageSchema, pageInputFields } from '../common/paging';
-import type { RouteTable } from '../common/route';
+import { emptySchema, type RouteTable } from '../common/route';
 import { childDetailsSchema, collectorsSchema, emergencyContactsSchema } from './inputs';
 import { childSchema } from './schemas';
 
@@ -34,5 +34,20 @@ export const childRoutes = {
       collectors: collectorsSchema.optional(),
     }),
     output: childSchema,
+  },
+  deleteChild: {
+    ...childRoute,
+    method: 'DELETE',
+    summary: 'Delete a child who has no accepted registration. Money records stay, without the child’s details',
+    access: ['parent'],
+    output: emptySchema,
+  },
+  eraseChild: {
+    ...childRoute,
+    method: 'POST',
+    path: '/children/:id/erase',
+    summary: 'Delete a former camper, once all their sessions are closed',
+    access: ['admin'],
+    output: emptySchema,
   },
 } as const satisfies RouteTable;

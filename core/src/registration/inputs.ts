@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { extraIdsSchema } from '../billing/fees';
 import { createOptionalTextSchema, createTextSchema, dateSchema, idSchema, phoneSchema } from '../common/fields';
+import { medicalInputSchema } from '../medical/profile';
 import { GENDERS } from './child';
 
 export const MAX_EMERGENCY_CONTACTS = 5;
@@ -26,17 +28,39 @@ export const emergencyContactsSchema = z
 
 export const collectorsSchema = z.array(contactInputSchema.extend({ id: idSchema.optional() })).max(MAX_COLLECTORS);
 
-export const consentAnswersSchema = z.record(z.string().max(64), z.boolean());
+export const consentsInputSchema = z.object({
+  consents: z.record(z.string().max(64), z.boolean()),
+  /** The wording that the guardian saw, by key. If the session's wording has changed since, the answers are refused. */
+  consentTexts: z.record(z.string().max(64), z.string().max(2000)).optional(),
+});
+export type ConsentsInput = z.output<typeof consentsInputSchema>;
 
-export const cancellationReasonSchema = createOptionalTextSchema(500).optional();
+export const cancellationSchema = z.object({ reason: createOptionalTextSchema(500).optional() });
 
 /** Names the session, and either a child on record or a new one. */
-export const registrationTargetSchema = z
+const registrationTargetSchema = z
   .object({
     id: idSchema.optional(),
     sessionId: idSchema,
     childId: idSchema.optional(),
-    /** With `childId`, these replace the child's stored details. */
     child: childDetailsSchema.optional(),
   })
   .refine(({ childId, child }) => childId ?? child, { path: ['child'], error: 'Enter the child’s details' });
+export type RegistrationTarget = z.output<typeof registrationTargetSchema>;
+
+/** With both `childId` and `child`, the details replace the stored ones. */
+export const submissionSchema = registrationTargetSchema.safeExtend({
+  emergencyContacts: emergencyContactsSchema,
+  collectors: collectorsSchema.optional(),
+  medical: medicalInputSchema.optional(),
+  extraIds: extraIdsSchema.optional(),
+  ...consentsInputSchema.shape,
+});
+export type Submission = z.output<typeof submissionSchema>;
+
+export const lateArrivalSchema = registrationTargetSchema.safeExtend({
+  parentId: idSchema,
+  /** For a new child. A child on record keeps the contacts that their guardians gave. */
+  emergencyContacts: emergencyContactsSchema.optional(),
+});
+export type LateArrival = z.output<typeof lateArrivalSchema>;

@@ -1,15 +1,10 @@
 import * as z from 'zod';
-import { OFFICE_ROLES } from '../accounts/roles';
+import { TEAM_ROLES } from '../accounts/roles';
 import { idSchema } from '../common/fields';
 import type { RouteTable } from '../common/route';
 import { childRoutes } from './child-routes';
-import {
-  cancellationReasonSchema,
-  collectorsSchema,
-  consentAnswersSchema,
-  emergencyContactsSchema,
-  registrationTargetSchema,
-} from './inputs';
+import { cancellationSchema, consentsInputSchema, submissionSchema } from './inputs';
+import { officeRoutes } from './office-routes';
 import { photoRoutes } from './photo-routes';
 import { registrationSchema } from './schemas';
 
@@ -22,25 +17,22 @@ const registrationRoute = {
 export const registrationRoutes = {
   ...childRoutes,
   ...photoRoutes,
+  ...officeRoutes,
   submitRegistration: {
     method: 'POST',
     path: '/registrations',
     summary: 'Register a child for an open session, or join its waitlist',
     access: ['parent'],
-    input: registrationTargetSchema.safeExtend({
-      emergencyContacts: emergencyContactsSchema,
-      collectors: collectorsSchema.optional(),
-      consents: consentAnswersSchema,
-    }),
-    references: { sessionId: 'session', childId: 'child' },
+    input: submissionSchema,
+    references: { sessionId: 'session', childId: 'child', extraIds: null },
     output: registrationSchema,
   },
   getRegistration: {
     ...registrationRoute,
     method: 'GET',
     path: '/registrations/:id',
-    summary: 'One registration',
-    access: ['parent', ...OFFICE_ROLES],
+    summary: 'One registration. Staff get those that hold a place in an open or a running session',
+    access: ['parent', ...TEAM_ROLES],
   },
   acceptRegistration: {
     ...registrationRoute,
@@ -55,6 +47,14 @@ export const registrationRoutes = {
     path: '/registrations/:id/cancel',
     summary: 'Cancel a registration before the child arrives',
     access: ['parent', 'coordinator'],
-    input: z.object({ id: idSchema, reason: cancellationReasonSchema }),
+    input: cancellationSchema.extend({ id: idSchema }),
+  },
+  setConsents: {
+    ...registrationRoute,
+    method: 'PUT',
+    path: '/registrations/:id/consents',
+    summary: 'Give or change the consents of a registration',
+    access: ['parent'],
+    input: consentsInputSchema.extend({ id: idSchema }),
   },
 } as const satisfies RouteTable;

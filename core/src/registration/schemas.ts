@@ -4,14 +4,14 @@ import { sessionSchema } from '../sessions/schemas';
 import { GENDERS } from './child';
 import { REGISTRATION_STATUSES } from './status';
 
-const contactSchema = z.object({ name: z.string(), relationship: z.string(), phone: z.string() });
+export const contactSchema = z.object({ name: z.string(), relationship: z.string(), phone: z.string() });
 export type Contact = z.output<typeof contactSchema>;
 
-const collectorSchema = contactSchema.extend({ id: z.string() });
+export const collectorSchema = contactSchema.extend({ id: z.string() });
 export type Collector = z.output<typeof collectorSchema>;
 
 /** An answer to a consent, with the wording that was shown. */
-const consentRecordSchema = z.object({
+export const consentRecordSchema = z.object({
   key: z.string(),
   text: z.string(),
   required: z.boolean(),
@@ -40,6 +40,8 @@ const familyRegistrationSchema = registrationSchema.extend({
   session: sessionSchema.pick({ name: true, startDate: true, endDate: true, status: true, consents: true }),
   groupName: z.string().nullable(),
   roomName: z.string().nullable(),
+  balanceMinor: z.number(),
+  hasPendingPayment: z.boolean(),
 });
 export type FamilyRegistration = z.output<typeof familyRegistrationSchema>;
 

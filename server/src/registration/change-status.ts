@@ -6,11 +6,13 @@ import {
   type StatusMove,
 } from '@bunkbell/core/registration/status';
 import { sql } from 'kysely';
+import { addCharges, creditCharges } from '../billing/charges';
 import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
 import { composeStatusMail } from './status-mail';
+import { assertWaitlistOrder } from './waitlist';
 
 const REFUSAL_REASONS: Record<RegistrationStatus, (name: string) => string> = {
   submitted: (name) => `${name}’s registration hasn’t been accepted yet.`,
@@ -35,6 +37,7 @@ function lockRegistrations(context: Context, registrationIds: string[]) {
       'children.firstName',
       'children.lastName',
       'sessions.name as sessionName',
+      'sessions.status as sessionStatus',
       'sessions.startDate',
       'sessions.endDate',
     ])
@@ -44,7 +47,7 @@ function lockRegistrations(context: Context, registrationIds: string[]) {
     .execute();
 }
 
-export type ChangedRegistration = Awaited<ReturnType<typeof lockRegistrations>>[number];
+type ChangedRegistration = Awaited<ReturnType<typeof lockRegistrations>>[number];
 
 /**
  * Applies `move` to all of `registrationIds` or to none, and returns those that changed. One that already has the
@@ -60,14 +63,13 @@ export function changeStatus(
     const status = STATUS_MOVES[move].to;
     const lockedRows = await lockRegistrations(context, registrationIds);
     const rows = lockedRows.filter((row) => row.previousStatus !== status);
-    const refusedRow = rows.find((row) => !isMoveAllowed(move, row.previousStatus));
-    if (refusedRow) {
-      throw new RuleError('invalid_status_move', REFUSAL_REASONS[refusedRow.previousStatus](getFullName(refusedRow)));
-    }
+    for (const row of rows) assertMoveAllowed(move, row);
     if (rows.length === 0) return rows;
 
     const changedIds = rows.map((row) => row.id);
     await context.db.updateTable('registrations').set({ status }).where('id', 'in', changedIds).execute();
+    if (move === 'cancel') await creditCharges(context, changedIds, context.actor.userId);
+    if (move === 'accept') await admitFromWaitlist(context, rows);
     await recordStatusChanges(context, rows, status, note);
     await notifyGuardians(
       context,
@@ -75,6 +77,22 @@ export function changeStatus(
     );
     return rows;
   });
+}
+
+function assertMoveAllowed(move: StatusMove, row: ChangedRegistration): void {
+  if (!isMoveAllowed(move, row.previousStatus)) {
+    throw new RuleError('invalid_status_move', REFUSAL_REASONS[row.previousStatus](getFullName(row)));
+  }
+  if (move === 'accept' && row.sessionStatus === 'closed') {
+    throw new RuleError('session_closed', `${row.sessionName} is closed.`);
+  }
+}
+
+async function admitFromWaitlist(context: Context, acceptedRows: ChangedRegistration[]): Promise<void> {
+  const admittedIds = acceptedRows.filter((row) => row.previousStatus === 'waitlisted').map((row) => row.id);
+  if (admittedIds.length === 0) return;
+  await assertWaitlistOrder(context, admittedIds);
+  await addCharges(context, admittedIds);
 }
 
 async function recordStatusChanges(

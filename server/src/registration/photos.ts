@@ -7,21 +7,19 @@ import { runInTransaction, type ActorContext, type Context } from '../platform/c
 import { ForbiddenError } from '../platform/errors';
 import { resizePhoto } from '../platform/images';
 import { notifyGuardians } from '../platform/recipients';
+import { IS_VISIBLE_TO_STAFF } from './read-registrations';
 
 const PHOTO_SIZE_PIXELS = 512;
 
-const IS_VISIBLE_TO_STAFF = sql<SqlBool>`exists (
-  select from registrations join sessions on sessions.id = registrations.session_id
-  where registrations.child_id = child_photos.child_id and holds_place(registrations.status)
-    and sessions.status in ('open', 'running')
-)`;
+const IS_CHILD_VISIBLE_TO_STAFF = sql<SqlBool>`
+  exists (select from registrations where child_id = child_photos.child_id and ${IS_VISIBLE_TO_STAFF})`;
 
 export async function getChildPhoto(context: ActorContext, { id }: { id: string }): Promise<FileDownload> {
   const { jpeg } = await context.db
     .selectFrom('childPhotos')
     .select('jpeg')
     .where('childId', '=', id)
-    .where((builder) => builder.or([isGuardianOf(context.actor.userId, 'childId'), IS_VISIBLE_TO_STAFF]))
+    .where((builder) => builder.or([isGuardianOf(context.actor.userId, 'childId'), IS_CHILD_VISIBLE_TO_STAFF]))
     .executeTakeFirstOrThrow(() => new ForbiddenError());
   return { fileName: 'photo.jpg', contentType: 'image/jpeg', bytes: jpeg };
 }

@@ -6,7 +6,7 @@ import { isGuardianOf } from '../platform/access/resources';
 import type { ActorContext, Context } from '../platform/context';
 import { fetchPage } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
-import { selectRegistrations } from './read-registrations';
+import { BALANCE_COLUMNS, selectRegistrations } from './read-registrations';
 
 function selectChildren(context: Context) {
   return context.db
@@ -36,6 +36,7 @@ function listFamilyRegistrations(context: Context, childIds: string[]): Promise<
       sql<FamilyRegistration['session']>`to_json(sessions)`.as('session'),
       'groups.name as groupName',
       'rooms.name as roomName',
+      ...BALANCE_COLUMNS,
     ])
     .where('registrations.childId', '=', sql<string>`any(${childIds})`)
     .orderBy('sessions.startDate')

@@ -1,6 +1,9 @@
+import { hasAnyRole, OFFICE_ROLES } from '@bunkbell/core/accounts/roles';
 import type { Registration } from '@bunkbell/core/registration/schemas';
-import { sql } from 'kysely';
-import type { Context } from '../platform/context';
+import { sql, type SqlBool } from 'kysely';
+import { buildBalanceSql, buildHasPendingPaymentSql } from '../billing/charges';
+import { isGuardianOf } from '../platform/access/resources';
+import type { ActorContext, Context } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 
 export const WAITLIST_POSITION = sql<number | null>`
@@ -9,6 +12,11 @@ export const WAITLIST_POSITION = sql<number | null>`
     where earlier.session_id = registrations.session_id and earlier.status = 'waitlisted'
       and earlier.sequence_number < registrations.sequence_number
   ) end`.as('waitlistPosition');
+
+export const BALANCE_COLUMNS = [
+  buildBalanceSql('registrations.id').as('balanceMinor'),
+  buildHasPendingPaymentSql('registrations.id').as('hasPendingPayment'),
+] as const;
 
 export function selectRegistrations(context: Context) {
   return context.db
@@ -21,5 +29,19 @@ export function selectRegistrations(context: Context) {
 export function getRegistration(context: Context, { id }: { id: string }): Promise<Registration> {
   return selectRegistrations(context)
     .where('id', '=', id)
+    .executeTakeFirstOrThrow(() => new ForbiddenError());
+}
+
+/** SQL condition on `registrations`: staff may see the child of this registration. */
+export const IS_VISIBLE_TO_STAFF = sql<SqlBool>`(
+  holds_place(registrations.status)
+  and (select status from sessions where id = registrations.session_id) in ('open', 'running')
+)`;
+
+export function getVisibleRegistration(context: ActorContext, { id }: { id: string }): Promise<Registration> {
+  if (hasAnyRole(context.actor.roles, OFFICE_ROLES)) return getRegistration(context, { id });
+  return selectRegistrations(context)
+    .where('id', '=', id)
+    .where((builder) => builder.or([isGuardianOf(context.actor.userId, 'childId'), IS_VISIBLE_TO_STAFF]))
     .executeTakeFirstOrThrow(() => new ForbiddenError());
 }

@@ -1,10 +1,17 @@
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import { isGuardianOf } from '../platform/access/resources';
 import { defineArea } from '../platform/area';
-import { acceptRegistration, cancelRegistration } from './accept-and-cancel';
+import { acceptRegistration, acceptRegistrations, cancelRegistration, cancelRegistrations } from './accept-and-cancel';
+import { setConsents } from './consents';
+import { deleteChild, eraseChild } from './delete-child';
+import { exportRegistrations } from './export-registrations';
+import { listParentChildren, registerLateArrival } from './late-arrival';
+import { getRegistrationDetail } from './office-detail';
+import { listRegistrations } from './office-list';
+import { getRegistrationSummary } from './office-summary';
 import { deleteChildPhoto, getChildPhoto, setChildPhoto } from './photos';
 import { getChild, listChildren } from './read-children';
-import { getRegistration } from './read-registrations';
+import { getVisibleRegistration } from './read-registrations';
 import { submitRegistration } from './submit-registration';
 import { updateChild } from './write-children';
 
@@ -14,13 +21,24 @@ export const registrationArea = defineArea({
     listChildren,
     getChild,
     updateChild,
+    deleteChild,
+    eraseChild,
     getChildPhoto,
     setChildPhoto,
     deleteChildPhoto,
     submitRegistration,
-    getRegistration,
+    getRegistration: getVisibleRegistration,
     acceptRegistration,
     cancelRegistration,
+    setConsents,
+    listRegistrations,
+    exportRegistrations,
+    getRegistrationSummary,
+    getRegistrationDetail,
+    acceptRegistrations,
+    cancelRegistrations,
+    listParentChildren,
+    registerLateArrival,
   },
   resources: {
     child: { table: 'children', buildFamilyCondition: (userId) => isGuardianOf(userId, 'id') },

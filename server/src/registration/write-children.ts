@@ -16,7 +16,7 @@ type ChildChanges = Omit<ChildUpdate, 'id'>;
 
 function toChildColumns(context: ActorContext, { emergencyContacts, collectors, ...details }: ChildChanges) {
   if (details.dob && details.dob > getToday(context)) {
-    throw new BadInputError('The date of birth can’t be in the future.', 'dob');
+    throw new BadInputError('The date of birth can’t be in the future.');
   }
   const identifiedCollectors = collectors?.map((collector) => ({ ...collector, id: collector.id ?? randomUUID() }));
   return {
@@ -26,12 +26,12 @@ function toChildColumns(context: ActorContext, { emergencyContacts, collectors, 
   };
 }
 
-/** Inserts a child with `parentId` as the first guardian, and returns the child's id. */
+/** Inserts a child with `parentId` as the first guardian. */
 export async function insertChild(
   context: ActorContext,
   parentId: string,
   fields: ChildDetails & ChildChanges,
-): Promise<string> {
+): Promise<ChildDetails & { id: string }> {
   const childId = randomUUID();
   await context.db
     .with('child', (db) =>
@@ -48,7 +48,7 @@ export async function insertChild(
     .insertInto('guardians')
     .values({ childId, userId: parentId })
     .execute();
-  return childId;
+  return { ...fields, id: childId };
 }
 
 export async function saveChildChanges(

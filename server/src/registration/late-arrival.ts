@@ -1,0 +1,50 @@
+import type { PageInput } from '@bunkbell/core/common/paging';
+import { childDetailsSchema, type LateArrival } from '@bunkbell/core/registration/inputs';
+import type { Registration } from '@bunkbell/core/registration/schemas';
+import { countAvailablePlaces } from '@bunkbell/core/sessions/schemas';
+import { isGuardianOf } from '../platform/access/resources';
+import { recordAudit } from '../platform/audit';
+import type { ActorContext, Context } from '../platform/context';
+import { fetchPage } from '../platform/database/queries';
+import { BadInputError, RuleError } from '../platform/errors';
+import { createRegistration } from './create-registration';
+import { registerOnce } from './register-once';
+import { insertChild } from './write-children';
+
+export function listParentChildren(context: Context, { id, ...page }: PageInput & { id: string }) {
+  const query = context.db
+    .selectFrom('children')
+    .select(['id', 'firstName', 'lastName', 'dob'])
+    .where(isGuardianOf(id, 'id'))
+    .orderBy('dob')
+    .orderBy('id');
+  return fetchPage(query, page);
+}
+
+async function assertIsParent(context: Context, userId: string): Promise<void> {
+  const user = await context.db
+    .selectFrom('users')
+    .select('roles')
+    .where('id', '=', userId)
+    .where('removedAt', 'is', null)
+    .executeTakeFirst();
+  if (!user?.roles.includes('parent')) throw new BadInputError('Choose an invited parent.', 'parentId');
+}
+
+/** Consents and medical details are left for a guardian or a medic, since the coordinator may give neither. */
+export async function registerLateArrival(outerContext: ActorContext, arrival: LateArrival): Promise<Registration> {
+  const { id, parentId, emergencyContacts } = arrival;
+  await assertIsParent(outerContext, parentId);
+  return registerOnce(outerContext, arrival, async (context, session, knownChild) => {
+    if (session.status !== 'open' && session.status !== 'running') {
+      throw new RuleError('session_not_open', `${session.name} is neither open nor running.`);
+    }
+    const child =
+      knownChild ??
+      (await insertChild(context, parentId, { ...childDetailsSchema.parse(arrival.child), emergencyContacts }));
+    const status = countAvailablePlaces(session) > 0 ? 'accepted' : 'waitlisted';
+    const registration = await createRegistration(context, { id, child, session, status, consents: [] });
+    await recordAudit(context, { action: 'registration.created', subjectId: registration.id, details: { status } });
+    return registration;
+  });
+}

@@ -1,0 +1,78 @@
+import { isSameChild } from '@bunkbell/core/registration/child';
+import type { RegistrationTarget } from '@bunkbell/core/registration/inputs';
+import type { Child, Registration } from '@bunkbell/core/registration/schemas';
+import type { Session } from '@bunkbell/core/sessions/schemas';
+import { sql } from 'kysely';
+import pg from 'pg';
+import { isGuardianOf } from '../platform/access/resources';
+import { runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { ForbiddenError, RuleError } from '../platform/errors';
+import { selectSessions } from '../sessions/read-sessions';
+import { selectRegistrations } from './read-registrations';
+
+type FamilyTarget = RegistrationTarget & { parentId: string };
+export type KnownChild = Pick<Child, 'id' | 'firstName' | 'lastName'>;
+type SaveRegistration = (context: ActorContext, session: Session, knownChild?: KnownChild) => Promise<Registration>;
+
+/**
+ * The key-share lock admits other registrations, but holds back edits to the session's status and capacity.
+ * The advisory lock serialises one family's requests, so that each sees the children of the one before.
+ */
+function lockSessionAndFamily(context: Context, { sessionId, parentId }: FamilyTarget): Promise<Session> {
+  return selectSessions(context)
+    .select(sql`pg_advisory_xact_lock(hashtextextended(${parentId}, 0))`.as('familyLock'))
+    .where('id', '=', sessionId)
+    .forKeyShare()
+    .executeTakeFirstOrThrow(() => new ForbiddenError());
+}
+
+async function findKnownChild(context: Context, { parentId, childId, child }: FamilyTarget) {
+  const familyChildren = await context.db
+    .selectFrom('children')
+    .select(['id', 'firstName', 'lastName', 'dob'])
+    .where(isGuardianOf(parentId, 'id'))
+    .execute();
+  if (!childId) return familyChildren.find((candidate) => child && isSameChild(candidate, child));
+  const knownChild = familyChildren.find((candidate) => candidate.id === childId);
+  if (!knownChild) throw new ForbiddenError();
+  return knownChild;
+}
+
+/** The result of an earlier copy of this request. */
+async function findFirstResult(context: Context, { id, sessionId }: FamilyTarget, child: KnownChild) {
+  const registrations = await selectRegistrations(context)
+    .where('childId', '=', child.id)
+    .where('sessionId', '=', sessionId)
+    .execute();
+  const liveRegistration = registrations.find((registration) => registration.status !== 'cancelled');
+  if (!id) return liveRegistration;
+  const firstResult = registrations.find((registration) => registration.id === id);
+  // A different id is a different form, whose answers would be lost if it were treated as a repeat.
+  if (liveRegistration && !firstResult) {
+    throw new RuleError('already_registered', `${child.firstName} is already registered for that session.`);
+  }
+  return firstResult;
+}
+
+/**
+ * Runs `saveRegistration` in a transaction, unless `target` repeats an earlier request.
+ * The place is taken at commit. If it has gone by then, the transaction runs again and sees a full session.
+ */
+export async function registerOnce(
+  outerContext: ActorContext,
+  target: FamilyTarget,
+  saveRegistration: SaveRegistration,
+): Promise<Registration> {
+  try {
+    return await runInTransaction(outerContext, async (context) => {
+      const session = await lockSessionAndFamily(context, target);
+      const knownChild = await findKnownChild(context, target);
+      const firstResult = knownChild && (await findFirstResult(context, target, knownChild));
+      return firstResult ?? saveRegistration(context, session, knownChild);
+    });
+  } catch (error) {
+    const isPlaceTaken = error instanceof pg.DatabaseError && error.constraint === 'sessions_within_capacity';
+    if (isPlaceTaken) return registerOnce(outerContext, target, saveRegistration);
+    throw error;
+  }
+}
