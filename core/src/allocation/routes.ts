@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { idSchema } from '../common/fields';
 import type { RouteTable } from '../common/route';
-import { REGISTRATION_STATUSES } from '../registration/status';
+import { registrationSchema } from '../registration/schemas';
 import { groupRoutes } from './group-routes';
 import { roomRoutes } from './room-routes';
 import { ALLOCATION_KINDS, allocationsSchema, moveSchema } from './schemas';
@@ -18,14 +18,7 @@ export const allocationRoutes = {
     access: ['coordinator'],
     input: z.object({ id: idSchema, groupId: idSchema.nullish(), roomId: idSchema.nullish() }),
     references: { id: 'registration', groupId: 'group', roomId: 'room' },
-    output: z.object({
-      id: z.string(),
-      childId: z.string().nullable(),
-      sessionId: z.string(),
-      status: z.enum(REGISTRATION_STATUSES),
-      groupId: z.string().nullable(),
-      roomId: z.string().nullable(),
-    }),
+    output: registrationSchema,
   },
   getAllocations: {
     method: 'GET',

@@ -13,6 +13,7 @@ import type { HandlerInput } from '../platform/area';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
+import { getRegistration } from '../registration/read-registrations';
 import { getAllocations } from './read-allocations';
 
 type MoveBatch = HandlerInput<typeof allocationRoutes.moveCampers>;
@@ -120,6 +121,6 @@ export function setAllocation(outerContext: ActorContext, input: HandlerInput<ty
       await MOVE_WRITERS[kind](context, { sessionId: registration.sessionId, kind, moves: [move] });
     }
     await refreshGuardians(context, [registration]);
-    return context.db.selectFrom('registrations').selectAll().where('id', '=', input.id).executeTakeFirstOrThrow();
+    return getRegistration(context, input);
   });
 }

@@ -18,7 +18,7 @@ function selectParents(context: Context, orgId: string) {
   return context.db
     .selectFrom('users')
     .where('users.orgId', '=', orgId)
-    .where('users.removedAt', 'is', null)
+    .where('users.accountStatus', 'in', ['active', 'invited'])
     .where(sql<SqlBool>`'parent' = any(users.roles)`);
 }
 

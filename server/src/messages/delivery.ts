@@ -58,7 +58,7 @@ export function listRecipients(
       'messageReaders.readAt',
       'mails.status as mailStatus',
       'mails.error as mailError',
-      sql<boolean>`users.password_hash is not null`.as('hasAcceptedInvite'),
+      sql<boolean>`users.account_status <> 'invited'`.as('hasAcceptedInvite'),
     ])
     .where('messageReaders.messageId', '=', id);
   if (filter) query = query.where(RECIPIENT_CONDITIONS[filter]);

@@ -69,8 +69,9 @@ create index on mails (reference) where error is not null;
 create function list_audience_guardians(target_session_id uuid, target_group_id uuid, includes_waitlist boolean)
 returns table (user_id uuid, child_id uuid) language sql stable as $$
   select guardians.user_id, guardians.child_id
-  from registrations join guardians using (child_id)
+  from registrations join guardians using (child_id) join users on users.id = guardians.user_id
   where registrations.session_id = target_session_id
+    and users.account_status in ('active', 'invited')
     and (target_group_id is null or registrations.group_id = target_group_id)
     and (holds_place(registrations.status) or (includes_waitlist and registrations.status = 'waitlisted'))
 $$;
