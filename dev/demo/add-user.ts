@@ -1,8 +1,8 @@
+import { extractLinkToken } from '@bunkbell/core/accounts/link-token';
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { hashPassword } from '@bunkbell/server/accounts/passwords';
 import { redeemLink } from '@bunkbell/server/accounts/set-password';
 import type { MailContent } from '@bunkbell/server/platform/mail/render-mail';
-import { extractLinkToken } from '@bunkbell/core/accounts/link-token';
 import type { DemoCamp } from './demo-camp';
 import { DEMO_PASSWORD, type DemoPerson } from './logins';
 

@@ -5,12 +5,11 @@ import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import { createOrganisation } from './accounts/organisation';
 import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
-import type { Context } from './platform/context';
+import { runInTransaction, type Context } from './platform/context';
 import { HttpError } from './platform/errors';
 import { createLogger } from './platform/logger';
 import { deliverMailJob } from './platform/mail/deliver-mail';
 import { openContext, systemClock } from './platform/open-context';
-import { runInTransaction } from './platform/context';
 import { readServerSettings } from './settings';
 import { exitOnStartupError } from './startup';
 

@@ -24,6 +24,7 @@ export const rolesSchema = z
 export const signInSchema = z.object({ email: emailSchema, password: existingPasswordSchema });
 export const forgotPasswordSchema = z.object({ email: emailSchema });
 export const redeemLinkSchema = z.object({ token: linkTokenSchema, password: newPasswordSchema });
+export const acceptInviteSchema = redeemLinkSchema.extend({ name: personNameSchema.optional() });
 export const changePasswordSchema = z.object({
   currentPassword: existingPasswordSchema,
   newPassword: newPasswordSchema,

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { createTextSchema } from '../common/fields';
 import { emptySchema, type RouteTable } from '../common/route';
 import {
+  acceptInviteSchema,
   changePasswordSchema,
   forgotPasswordSchema,
   linkTokenSchema,
@@ -34,7 +35,7 @@ export const ownAccountRoutes = {
     ...publicAction,
     path: '/auth/accept-invite',
     summary: 'Set a first password with an invite’s token, and sign in',
-    input: redeemLinkSchema,
+    input: acceptInviteSchema,
     output: signInResultSchema,
   },
   requestPasswordReset: {

@@ -37,7 +37,10 @@ export const peopleRoutes = {
     access: ['admin'],
     input: z.object({
       id: idSchema.optional(),
-      people: z.array(inviteeSchema).min(1).max(MAX_INVITES_PER_REQUEST),
+      people: z
+        .array(inviteeSchema.partial({ name: true }))
+        .min(1)
+        .max(MAX_INVITES_PER_REQUEST),
       roles: rolesSchema,
     }),
     output: z.object({ invitedCount: z.number(), skippedEmails: z.array(z.string()) }),
@@ -49,6 +52,14 @@ export const peopleRoutes = {
     access: ['admin'],
     input: z.object({ id: idSchema.optional(), userIds: z.array(idSchema).min(1).max(LIMITS.importRows) }),
     references: { userIds: 'user' },
+    output: z.object({ invitedCount: z.number() }),
+  },
+  sendPendingInvites: {
+    method: 'POST',
+    path: '/invites/send-pending',
+    summary: 'Mail a new invite to everyone in this status',
+    access: ['admin'],
+    input: z.object({ id: idSchema.optional(), status: z.enum(['invited', 'notInvited']) }),
     output: z.object({ invitedCount: z.number() }),
   },
   listUsers: {

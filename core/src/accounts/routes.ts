@@ -1,10 +1,10 @@
+import * as z from 'zod';
 import { emptySchema, type RouteTable } from '../common/route';
 import { organisationFieldsSchema } from './inputs';
 import { ownAccountRoutes } from './own-account-routes';
 import { peopleRoutes } from './people-routes';
 import { OFFICE_ROLES } from './roles';
 import { organisationSchema, setupSchema } from './schemas';
-import * as z from 'zod';
 
 export const accountsRoutes = {
   ...ownAccountRoutes,

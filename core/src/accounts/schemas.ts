@@ -12,6 +12,11 @@ export const userSchema = z.object({
 });
 export type User = z.output<typeof userSchema>;
 
+/** Someone invited or imported by email alone is listed under that email until they join. */
+export function hasKnownName(user: Pick<User, 'name' | 'email'>): boolean {
+  return user.name !== user.email;
+}
+
 export const organisationSchema = z.object({
   id: z.string(),
   name: z.string(),

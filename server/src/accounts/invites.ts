@@ -1,4 +1,3 @@
-import type { Invitee } from '@bunkbell/core/accounts/inputs';
 import { ALL_ROLES, type Role } from '@bunkbell/core/accounts/roles';
 import type { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import type { Person } from '@bunkbell/core/accounts/schemas';
@@ -33,8 +32,12 @@ export class EmailTakenError extends RuleError {
  * Adds a user for each new email, and adds `roles` to the organisation's users who have not joined or were removed.
  * Returns those users. An email that has joined, or that belongs to another organisation, is left out.
  */
-export async function upsertInvitees(context: InviterContext, invitees: (Invitee & { id?: string })[], roles: Role[]) {
-  const records = invitees.map(({ id = randomUUID(), email, name }) => ({
+export async function upsertInvitees(
+  context: InviterContext,
+  invitees: { id?: string; email: string; name?: string }[],
+  roles: Role[],
+) {
+  const records = invitees.map(({ id = randomUUID(), email, name = email }) => ({
     id,
     email,
     name,
@@ -46,7 +49,10 @@ export async function upsertInvitees(context: InviterContext, invitees: (Invitee
     from json_to_recordset(${JSON.stringify(records)}) as invitee (id uuid, email text, name text, folded text)
     order by email
     on conflict (email) do update
-      set name = excluded.name, search_name = excluded.search_name, removed_at = null, password_hash = null,
+      set name = case when excluded.name = excluded.email then users.name else excluded.name end,
+          search_name = case when excluded.name = excluded.email then users.search_name else excluded.search_name end,
+          removed_at = null,
+          password_hash = null,
           roles = array(select role from unnest(${ALL_ROLES}::text[]) as role where role = any(users.roles || excluded.roles))
       where users.org_id = excluded.org_id and users.account_status <> 'active'
     returning id, email`.execute(context.db);
@@ -65,7 +71,7 @@ export async function issueInvites(
     .set({ invitedAt: getNow(context) })
     .where('id', '=', sql<string>`any(${userIds})`)
     .where('accountStatus', 'in', ['invited', 'notInvited'])
-    .returning(['id', 'name', 'roles'])
+    .returning(['id', 'name', 'email', 'roles'])
     .execute();
   const pendingUserIds = users.map(({ id }) => id);
   const links = await issueLinks(context, 'invite', pendingUserIds, requestId);
@@ -99,6 +105,19 @@ export function sendInvites(
     for (const batch of chunk(entries, AUDIT_BATCH_SIZE)) await recordAudit(context, ...batch);
     return result;
   });
+}
+
+export async function sendPendingInvites(
+  context: ActorContext,
+  { id, status }: HandlerInput<typeof accountsRoutes.sendPendingInvites>,
+) {
+  const users = await context.db
+    .selectFrom('users')
+    .select('id')
+    .where('orgId', '=', context.actor.orgId)
+    .where('accountStatus', '=', status)
+    .execute();
+  return sendInvites(context, { id, userIds: users.map((user) => user.id) });
 }
 
 export function createInvite(

@@ -1,8 +1,9 @@
+import { hasKnownName } from '@bunkbell/core/accounts/schemas';
 import type { MailContent } from '../platform/mail/render-mail';
 import { INVITE_LIFETIME_DAYS } from './links';
 
 export function composeInviteMail(
-  user: { name: string; roles: string[] },
+  user: { name: string; email: string; roles: string[] },
   organisationName: string,
   screenPath: string,
 ): MailContent {
@@ -12,7 +13,7 @@ export function composeInviteMail(
   return {
     subject: `You’re invited to ${organisationName}`,
     paragraphs: [
-      `Hello ${user.name},`,
+      hasKnownName(user) ? `Hello ${user.name},` : 'Hello,',
       `${organisationName} has invited you to Bunkbell. Choose a password to ${purpose}.`,
     ],
     action: { label: 'Accept the invite', screenPath },

@@ -26,14 +26,22 @@ export async function getProfile(context: ActorContext): Promise<Profile> {
   };
 }
 
+export async function saveUserDetails(
+  context: Context,
+  userId: string,
+  details: { name: string; email?: string; phone?: string | null },
+): Promise<void> {
+  await context.db
+    .updateTable('users')
+    .set({ ...details, searchName: foldSearchText(details.name) })
+    .where('id', '=', userId)
+    .execute();
+}
+
 export async function updateProfile(
   context: ActorContext,
   { name = context.actor.name, phone }: HandlerInput<typeof accountsRoutes.updateProfile>,
 ): Promise<Profile> {
-  await context.db
-    .updateTable('users')
-    .set({ name, searchName: foldSearchText(name), phone })
-    .where('id', '=', context.actor.userId)
-    .execute();
+  await saveUserDetails(context, context.actor.userId, { name, phone });
   return getProfile(context);
 }

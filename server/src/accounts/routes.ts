@@ -3,7 +3,7 @@ import { defineArea } from '../platform/area';
 import { deleteExpiredAccountRecords } from './expired-records';
 import { requestPasswordReset, sendPasswordResetJob } from './forgot-password';
 import { linkGuardian, listGuardians, unlinkGuardian } from './guardians';
-import { createInvite, createInvites, EmailTakenError, sendInvites } from './invites';
+import { createInvite, createInvites, EmailTakenError, sendInvites, sendPendingInvites } from './invites';
 import { checkLink } from './links';
 import { getRegionOptions, getSetup, updateOrganisation } from './organisation';
 import { getProfile, updateProfile } from './profile';
@@ -32,6 +32,7 @@ export const accountsArea = defineArea({
     createInvite,
     createInvites,
     sendInvites,
+    sendPendingInvites,
     listUsers,
     countUsers,
     getUser,

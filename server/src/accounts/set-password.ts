@@ -9,6 +9,7 @@ import { publishEvent } from '../platform/realtime/publish';
 import { checkLink, consumeLink, revokeLinks, type LinkInput } from './links';
 import { PASSWORD_CHANGED_MAIL } from './mails';
 import { hashPassword, verifyPassword } from './passwords';
+import { saveUserDetails } from './profile';
 import { limitPasswordAttempts, resetSignInLimit } from './rate-limits';
 import { issueSignIn } from './sign-in';
 import { revokeSignIns } from './sign-out';
@@ -38,23 +39,27 @@ export function redeemLink(outerContext: Context, link: LinkInput, passwordHash:
   });
 }
 
-async function signInWithLink(outerContext: RequestContext, link: LinkInput, password: string): Promise<SignInResult> {
+async function signInWithLink(
+  outerContext: RequestContext,
+  { password, name, ...link }: RedeemInput & LinkInput,
+): Promise<SignInResult> {
   // Checked before hashing, so that a request without a usable link costs no hashing time.
   const { email } = await checkLink(outerContext, link);
   const passwordHash = await hashPassword(password);
   await resetSignInLimit(outerContext, email);
   return runInTransaction(outerContext, async (context) => {
     const { userId } = await redeemLink(context, link, passwordHash);
+    if (name) await saveUserDetails(context, userId, { name });
     return issueSignIn(context, userId);
   });
 }
 
-export function acceptInvite(context: RequestContext, { token, password }: RedeemInput): Promise<SignInResult> {
-  return signInWithLink(context, { token, purpose: 'invite' }, password);
+export function acceptInvite(context: RequestContext, input: RedeemInput): Promise<SignInResult> {
+  return signInWithLink(context, { ...input, purpose: 'invite' });
 }
 
-export function resetPassword(context: RequestContext, { token, password }: RedeemInput): Promise<SignInResult> {
-  return signInWithLink(context, { token, purpose: 'reset' }, password);
+export function resetPassword(context: RequestContext, input: RedeemInput): Promise<SignInResult> {
+  return signInWithLink(context, { ...input, purpose: 'reset' });
 }
 
 export async function changePassword(

@@ -1,7 +1,7 @@
+import type { Invitee } from '@bunkbell/core/accounts/inputs';
 import type { Role } from '@bunkbell/core/accounts/roles';
 import type { accountsRoutes } from '@bunkbell/core/accounts/routes';
-import type { Person, PersonDetail } from '@bunkbell/core/accounts/schemas';
-import { foldSearchText } from '@bunkbell/core/common/search';
+import { hasKnownName, type Person, type PersonDetail } from '@bunkbell/core/accounts/schemas';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { getNow, type ActorContext } from '../platform/context';
@@ -10,6 +10,7 @@ import { assertAnotherAdmin, runAccessChange, setRoles } from './access-changes'
 import { announceGuardian, detachGuardian } from './guardians';
 import { sendInvites } from './invites';
 import { revokeLinks } from './links';
+import { saveUserDetails } from './profile';
 import { getUser, selectPeople } from './read-people';
 import { revokeSignIns } from './sign-out';
 
@@ -25,7 +26,8 @@ function changePerson(
   });
 }
 
-async function correctInvitee(context: ActorContext, person: Person, name: string, email: string): Promise<void> {
+async function correctInvitee(context: ActorContext, person: Person, changes: Partial<Invitee>): Promise<void> {
+  const { email = person.email, name = hasKnownName(person) ? person.name : email } = changes;
   if (name === person.name && email === person.email) return;
   // Otherwise an admin could redirect a reset link, and read a family's medical details.
   if (person.status === 'active') {
@@ -34,11 +36,7 @@ async function correctInvitee(context: ActorContext, person: Person, name: strin
       'This person has joined, so their name and email can’t be changed for them.',
     );
   }
-  await context.db
-    .updateTable('users')
-    .set({ name, searchName: foldSearchText(name), email })
-    .where('id', '=', person.id)
-    .execute();
+  await saveUserDetails(context, person.id, { name, email });
   if (email === person.email) return;
   await recordAudit(context, { action: 'user.emailCorrected', subjectId: person.id });
   if (person.status === 'invited') await sendInvites(context, { userIds: [person.id] });
@@ -55,12 +53,12 @@ async function changeRoles(context: ActorContext, person: Person, roles: Role[])
 
 export function updateUser(
   outerContext: ActorContext,
-  { id, name, email, roles }: HandlerInput<typeof accountsRoutes.updateUser>,
+  { id, roles, ...invitee }: HandlerInput<typeof accountsRoutes.updateUser>,
 ) {
   return changePerson(outerContext, id, async (context, person) => {
     if (person.status === 'removed') throw new RuleError('user_removed', 'This person was removed. Invite them again.');
     if (roles) await changeRoles(context, person, roles);
-    await correctInvitee(context, person, name ?? person.name, email ?? person.email);
+    await correctInvitee(context, person, invitee);
   });
 }
 

@@ -8,6 +8,9 @@ export type AccountsParamList = {
   AcceptInvite: { token?: string } | undefined;
   ResetPassword: { token?: string } | undefined;
   Account: undefined;
+  People: { invite?: 'parent' } | undefined;
+  Person: { userId: string };
+  OrganisationSettings: undefined;
 };
 
 export const accountsArea: AppArea<AccountsParamList> = {
@@ -29,6 +32,34 @@ export const accountsArea: AppArea<AccountsParamList> = {
       access: ALL_ROLES,
       load: () => import('../../screens/accounts/AccountScreen'),
       menu: { getLabel: () => t('accounts:account.title'), icon: 'person', order: 90, tab: 'both' },
+    },
+    People: {
+      path: 'people',
+      access: ['admin'],
+      load: () => import('../../screens/accounts/PeopleScreen'),
+      menu: {
+        getLabel: () => t('accounts:people.title'),
+        icon: 'key',
+        order: 70,
+        sidebar: 'link',
+        manage: { section: 'organisation', tone: 'info', getDescription: () => t('accounts:people.menuDescription') },
+      },
+    },
+    Person: { path: 'people/:userId', access: ['admin'], load: () => import('../../screens/accounts/PersonScreen') },
+    OrganisationSettings: {
+      path: 'settings',
+      access: ['admin'],
+      load: () => import('../../screens/accounts/OrganisationSettingsScreen'),
+      menu: {
+        getLabel: () => t('accounts:settings.title'),
+        icon: 'settings',
+        order: 74,
+        manage: {
+          section: 'organisation',
+          tone: 'brand',
+          getDescription: () => t('accounts:settings.menuDescription'),
+        },
+      },
     },
   },
 };

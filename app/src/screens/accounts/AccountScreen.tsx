@@ -1,23 +1,10 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
-import type { Organisation, User } from '@bunkbell/core/accounts/schemas';
+import type { Organisation } from '@bunkbell/core/accounts/schemas';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { callApi } from '../../api/client';
 import { describeRoles } from '../../components/accounts/describe-person';
-import {
-  Avatar,
-  Button,
-  CardList,
-  Column,
-  confirmAction,
-  GlassCard,
-  ListRow,
-  Row,
-  Screen,
-  Section,
-  Segmented,
-  Text,
-} from '../../components/common';
+import { Button, CardList, confirmAction, ListRow, Screen, Section, Segmented, Text } from '../../components/common';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
@@ -26,29 +13,9 @@ import { signOut } from '../../services/sign-in';
 import { usePreferencesStore, type ThemePreference } from '../../store/preferences-store';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { OwnDetailsSheet } from './OwnDetailsSheet';
+import { UserSummary } from './UserSummary';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];
-
-function UserSummary({ user }: { user: User }) {
-  return (
-    <GlassCard>
-      <Row gap="lg">
-        <Avatar name={user.name} size={60} />
-        <Column grow gap="none">
-          <Text variant="figure" color="white">
-            {user.name}
-          </Text>
-          <Text variant="small" color="softWhite">
-            {user.email}
-          </Text>
-          <Text variant="smallStrong" color="paleAmber">
-            {describeRoles(user.roles)}
-          </Text>
-        </Column>
-      </Row>
-    </GlassCard>
-  );
-}
 
 function SideSwitch() {
   const t = useStrings('accounts');
@@ -117,7 +84,17 @@ export default function AccountScreen() {
   }
 
   return (
-    <Screen title={t('account.title')} subtitle={organisation.name} hero={<UserSummary user={user} />}>
+    <Screen
+      title={t('account.title')}
+      subtitle={organisation.name}
+      hero={
+        <UserSummary user={user}>
+          <Text variant="smallStrong" color="paleAmber">
+            {describeRoles(user.roles)}
+          </Text>
+        </UserSummary>
+      }
+    >
       <SideSwitch />
       <Section title={t('account.details')}>
         <CardList>

@@ -1,6 +1,6 @@
-import { MIN_PASSWORD_LENGTH, redeemLinkSchema } from '@bunkbell/core/accounts/inputs';
+import { acceptInviteSchema, MIN_PASSWORD_LENGTH } from '@bunkbell/core/accounts/inputs';
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
-import type { LinkPurpose } from '@bunkbell/core/accounts/schemas';
+import { hasKnownName, type LinkPurpose } from '@bunkbell/core/accounts/schemas';
 import { useEffect, useState } from 'react';
 import { ApiError } from '../../api/api-error';
 import { callApi } from '../../api/client';
@@ -22,10 +22,13 @@ export function RedeemLink({ purpose, token }: { purpose: LinkPurpose; token: st
   const t = useStrings('accounts');
   const currentUser = useSignInStore((state) => state.signIn?.profile.user);
   const holderQuery = useLinkHolder(purpose, token);
+  const { data: holder, error } = holderQuery;
+  const asksForName = purpose === 'invite' && holder !== undefined && !hasKnownName(holder);
   const [isRedeemed, setIsRedeemed] = useState(false);
   const form = useForm({
-    schema: redeemLinkSchema,
-    initialValues: { token, password: '' },
+    schema: acceptInviteSchema,
+    initialValues: { name: '', password: '' },
+    toInput: ({ name, password }) => ({ token, password, name: asksForName ? name : undefined }),
     onSubmit: async (input) => {
       await completeSignIn((await callApi(REDEEM_ROUTES[purpose], input)).token);
       setIsRedeemed(true);
@@ -36,7 +39,6 @@ export function RedeemLink({ purpose, token }: { purpose: LinkPurpose; token: st
     if (isRedeemed) navigationRef.resetRoot({ routes: [{ name: TABS_ROUTE_NAME }] });
   }, [isRedeemed]);
 
-  const { data: holder, error } = holderQuery;
   if (error instanceof ApiError && error.code.startsWith('link_')) {
     return (
       <WelcomeFrame title={t('link.refusedTitle')}>
@@ -68,6 +70,9 @@ export function RedeemLink({ purpose, token }: { purpose: LinkPurpose; token: st
   return (
     <WelcomeFrame title={t(`link.${purpose}.title`, holder)}>
       <Text color="softText">{t(`link.${purpose}.text`, holder)}</Text>
+      {asksForName && (
+        <TextField kind="name" icon="person-outline" label={t('fields.ownName')} {...form.bindField('name')} />
+      )}
       {/* A field and not plain text, so that a password manager saves the email with the password. */}
       <TextField
         kind="email"
