@@ -1,0 +1,74 @@
+import { hasAnyRole, STAFF_ROLES } from '@bunkbell/core/accounts/roles';
+import { createEmptyFactSet, FACT_KIND_NAMES, FACT_KINDS, type FactKindName } from '@bunkbell/core/sync/facts';
+import type { syncRoutes } from '@bunkbell/core/sync/routes';
+import { sql, type SqlBool } from 'kysely';
+import type { HandlerInput } from '../platform/area';
+import type { ActorContext } from '../platform/context';
+import { ForbiddenError } from '../platform/errors';
+import { FACT_STORES } from './fact-stores';
+import { loadRoster } from './load-roster';
+
+/** `<xid>.<roster version>.<roles>` */
+const CURSOR_PATTERN = /^([1-9]\d{0,17})\.(\d+)\.([a-z-]+)$/;
+
+/** A cursor issued under other roles is ignored, because the caller may now read more or less than they hold. */
+function parseCursor(cursor: string | undefined, currentRoleKey: string) {
+  const [, xid, rosterVersion, roleKey] = CURSOR_PATTERN.exec(cursor ?? '') ?? [];
+  return xid && roleKey === currentRoleKey ? { xid, rosterVersion: Number(rosterVersion) } : undefined;
+}
+
+function buildFactCondition(name: FactKindName, sessionId: string, sinceXid: string | undefined) {
+  const table = sql.table(FACT_STORES[name].table);
+  if (!sinceXid) return sql<SqlBool>`${table}.session_id = ${sessionId}`;
+  // Only rows restored from another cluster's dump exceed the upper bound. Without it, every pull would repeat them.
+  return sql<SqlBool>`${table}.session_id = ${sessionId} and ${table}.xid >= ${sinceXid}::xid8
+    and ${table}.xid < pg_snapshot_xmax(pg_current_snapshot())`;
+}
+
+/** One statement tells what has changed, so that an idle pull needs no other. */
+function getSyncState(context: ActorContext, sessionId: string, kindNames: FactKindName[], sinceXid?: string) {
+  const { orgId, roles } = context.actor;
+  const changeFlags = kindNames.map(
+    (name) =>
+      sql`exists (select from ${sql.table(FACT_STORES[name].table)} where ${buildFactCondition(name, sessionId, sinceXid)})`,
+  );
+  return context.db
+    .selectFrom('sessions')
+    .select([
+      'status',
+      // Read before the facts and the roster: whatever commits in between is sent again by the next pull.
+      sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('nextXid'),
+      sql<number>`(
+        select coalesce(sum(change_count), 0) from roster_changes
+        where scope_id in (${sessionId}, ${orgId}) and (role is null or role = any(${roles}))
+      )`.as('rosterVersion'),
+      sql<boolean[]>`array[${sql.join(changeFlags)}]`.as('changeFlags'),
+    ])
+    .where('id', '=', sessionId)
+    .executeTakeFirstOrThrow(() => new ForbiddenError());
+}
+
+export async function getChanges(context: ActorContext, input: HandlerInput<typeof syncRoutes.getChanges>) {
+  const { sessionId } = input;
+  const { roles } = context.actor;
+  const roleKey = STAFF_ROLES.filter((role) => roles.includes(role)).join('-');
+  const kindNames = FACT_KIND_NAMES.filter((name) => hasAnyRole(roles, FACT_KINDS[name].access));
+  const claimedCursor = parseCursor(input.cursor, roleKey);
+  const state = await getSyncState(context, sessionId, kindNames, claimedCursor?.xid);
+  if (state.status === 'closed' && !roles.includes('coordinator')) throw new ForbiddenError();
+
+  // A cursor ahead of the database was issued before a restore from backup.
+  const cursor = claimedCursor && BigInt(claimedCursor.xid) <= BigInt(state.nextXid) ? claimedCursor : undefined;
+  const factsByKind: Record<string, unknown[]> = {};
+  for (const name of kindNames.filter((_name, index) => !cursor || state.changeFlags[index])) {
+    const condition = buildFactCondition(name, sessionId, cursor?.xid);
+    factsByKind[name] = await FACT_STORES[name].selectFacts(context).where(condition).execute();
+  }
+  return {
+    ...createEmptyFactSet(),
+    ...factsByKind,
+    roster: cursor?.rosterVersion === state.rosterVersion ? undefined : await loadRoster(context, sessionId),
+    isComplete: !cursor,
+    cursor: `${state.nextXid}.${state.rosterVersion}.${roleKey}`,
+  };
+}

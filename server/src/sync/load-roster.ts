@@ -1,0 +1,129 @@
+import { STAFF_ROLES, type Role } from '@bunkbell/core/accounts/roles';
+import { addCalendarDays, countDaysBetween, getAgeOnDate } from '@bunkbell/core/common/dates';
+import { ROSTER_STATUSES, type RollCallSlot, type Roster, type RosterChild } from '@bunkbell/core/sync/roster';
+import { range } from 'es-toolkit';
+import { sql } from 'kysely';
+import { loadBandsRoster } from '../bands/sync';
+import { loadMedicalRoster } from '../medical/sync';
+import type { ActorContext } from '../platform/context';
+import { toInstant } from '../platform/zoned-time';
+import { getSession } from '../sessions/read-sessions';
+import type { RosterSession } from './fact-store';
+
+async function loadChildren({ db, actor }: ActorContext, session: RosterSession): Promise<RosterChild[]> {
+  const rows = await db
+    .selectFrom('registrations')
+    .innerJoin('children', 'children.id', 'registrations.childId')
+    .select(['children.id', 'firstName', 'lastName', 'dob', 'photoId', 'emergencyContacts', 'collectors'])
+    .select(['registrations.id as registrationId', 'status', 'groupId', 'roomId'])
+    .select([
+      sql<boolean>`coalesce((select has_allergy from medical_profiles where child_id = children.id), false)`.as(
+        'hasAllergy',
+      ),
+      sql<RosterChild['guardians']>`(
+        select coalesce(json_agg(json_build_object('id', id, 'name', name, 'phone', phone) order by search_name), '[]')
+        from guardians join users on users.id = guardians.user_id
+        where guardians.child_id = children.id and users.removed_at is null
+      )`.as('guardians'),
+      sql<RosterChild['withheldConsents']>`jsonb_path_query_array(consents, '$[*] ? (@.granted == false)')`.as(
+        'withheldConsents',
+      ),
+    ])
+    .where('sessionId', '=', session.id)
+    .where('status', 'in', ROSTER_STATUSES)
+    .orderBy('searchName')
+    .orderBy('children.id')
+    .$narrowType<Pick<RosterChild, 'status' | 'emergencyContacts' | 'collectors'>>()
+    .execute();
+  const isMedic = actor.roles.includes('medic');
+  return rows.map((row) => ({
+    ...row,
+    age: getAgeOnDate(row.dob, session.startDate),
+    dob: isMedic ? row.dob : undefined,
+  }));
+}
+
+async function loadCancelledChildIds({ db }: ActorContext, sessionId: string): Promise<string[]> {
+  const rows = await db
+    .selectFrom('registrations')
+    .select('childId')
+    .where('sessionId', '=', sessionId)
+    .where('status', '=', 'cancelled')
+    .execute();
+  return rows.flatMap(({ childId }) => childId ?? []);
+}
+
+function loadStaff({ db, actor }: ActorContext): Promise<Roster['staff']> {
+  return db
+    .selectFrom('users')
+    .select(['id', 'name', 'phone', 'roles'])
+    .where('orgId', '=', actor.orgId)
+    .where(sql<boolean>`roles && ${STAFF_ROLES}`)
+    .where('accountStatus', '=', 'active')
+    .orderBy('searchName')
+    .$narrowType<{ roles: Role[] }>()
+    .execute();
+}
+
+async function loadAllocation({ db }: ActorContext, sessionId: string): Promise<Pick<Roster, 'groups' | 'rooms'>> {
+  return {
+    groups: await db
+      .selectFrom('groups')
+      .select(['id', 'name', 'colour', 'leaderId', sql<boolean>`deleted_at is not null`.as('isDeleted')])
+      .where('sessionId', '=', sessionId)
+      .orderBy('name')
+      .execute(),
+    rooms: await db.selectFrom('rooms').selectAll().where('sessionId', '=', sessionId).orderBy('name').execute(),
+  };
+}
+
+async function loadSchedule({ db }: ActorContext, sessionId: string): Promise<Pick<Roster, 'outings' | 'shifts'>> {
+  return {
+    outings: await db
+      .selectFrom('outings')
+      .selectAll()
+      .where('sessionId', '=', sessionId)
+      .where(sql<boolean>`(select deleted_at is null from groups where id = group_id)`)
+      .orderBy('startAt')
+      .execute(),
+    shifts: await db
+      .selectFrom('rosterShifts')
+      .selectAll()
+      .where('sessionId', '=', sessionId)
+      .where(sql<boolean>`(select removed_at is null from users where id = user_id)`)
+      .orderBy('startAt')
+      .execute(),
+  };
+}
+
+function listRollCallSlots(session: RosterSession, times: string[], timeZone: string): RollCallSlot[] {
+  return range(countDaysBetween(session.startDate, session.endDate) + 1)
+    .map((dayIndex) => addCalendarDays(session.startDate, dayIndex))
+    .flatMap((date) => times.toSorted().map((time) => ({ date, time, dueAt: toInstant(date, time, timeZone) })));
+}
+
+/** All that the caller may see of a session. Every table read here needs a `record_roster_change` trigger. */
+export async function loadRoster(context: ActorContext, sessionId: string): Promise<Roster> {
+  const session = await getSession(context, { id: sessionId });
+  const [children, cancelledChildIds, staff, allocation, schedule, bands, medical] = await Promise.all([
+    loadChildren(context, session),
+    loadCancelledChildIds(context, sessionId),
+    loadStaff(context),
+    loadAllocation(context, sessionId),
+    loadSchedule(context, sessionId),
+    loadBandsRoster(context, session),
+    loadMedicalRoster(context, session),
+  ]);
+  const rollCallSlots = listRollCallSlots(session, session.rollCallTimes, context.actor.timezone);
+  return {
+    session,
+    children,
+    cancelledChildIds,
+    staff,
+    rollCallSlots,
+    ...allocation,
+    ...schedule,
+    ...bands,
+    ...medical,
+  };
+}
