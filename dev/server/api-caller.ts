@@ -17,7 +17,7 @@ function stringifyFields(fields: Record<string, unknown>): [string, string][] {
 function createFormData(fields: Record<string, unknown>, file: UploadedFile): FormData {
   const form = new FormData();
   for (const [name, value] of stringifyFields(fields)) form.append(name, value);
-  form.append('file', new Blob([file.bytes]), file.fileName);
+  form.append('file', new Blob([new Uint8Array(file.bytes)]), file.fileName);
   return form;
 }
 
