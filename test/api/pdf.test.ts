@@ -39,7 +39,7 @@ test('a table row that is taller than a page loses no text', async () => {
 });
 
 test('a very long word does not push the next column off the page', async () => {
-  const columns = [{ title: 'Item' }, { title: 'Amount', width: 80 }];
+  const columns = [{ title: 'Item' }, { title: 'Amount' }];
 
   const { bytes } = await renderContent([createPdfTable(columns, [['W'.repeat(200), '£12.00']])]);
 
