@@ -14,12 +14,13 @@ import { ApiError } from './api-error';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 const TRANSFER_TIMEOUT_MS = 300_000;
+const RETRY_COUNT = 2;
 const RETRYABLE_STATUSES = [502, 503, 504];
 
 const httpClient = createAxios({ timeout: REQUEST_TIMEOUT_MS });
 // Every route is safe to repeat: creates carry a client-generated id.
 axiosRetry(httpClient, {
-  retries: 2,
+  retries: RETRY_COUNT,
   retryDelay: (retryCount) => exponentialDelay(retryCount),
   shouldResetTimeout: true,
   retryCondition: (error) =>
@@ -67,13 +68,22 @@ async function sendRequest<Body>(
   }
 }
 
-/** Calls a JSON route. `token` overrides the signed-in user's. */
+interface CallOptions {
+  signal?: AbortSignal;
+  /** Overrides the signed-in user's. */
+  token?: string;
+  timeoutMs?: number;
+  retryCount?: number;
+}
+
+/** Calls a JSON route. */
 export async function callApi<R extends Route>(
   route: R,
   input: RouteInput<R>,
-  { signal, token }: { signal?: AbortSignal; token?: string } = {},
+  { signal, token, timeoutMs = REQUEST_TIMEOUT_MS, retryCount = RETRY_COUNT }: CallOptions = {},
 ): Promise<RouteOutput<R>> {
-  return (await sendRequest<RouteOutput<R>>(route, input, { signal }, token)).data;
+  const config = { signal, timeout: timeoutMs, 'axios-retry': { retries: retryCount } };
+  return (await sendRequest<RouteOutput<R>>(route, input, config, token)).data;
 }
 
 /** A file that the user chose. `formPart` is what `FormData` accepts on the current platform. */

@@ -4,6 +4,7 @@ import { addCalendarDays, getZonedDate, getZonedTime } from '@bunkbell/core/comm
 import { getLocales } from 'expo-localization';
 import { t } from 'i18next';
 import { useMemo } from 'react';
+import { getCorrectedTimeMs } from '../store/camp-store';
 import { useProfile } from './useProfile';
 
 const READER_LOCALE = getLocales()[0].languageTag;
@@ -11,7 +12,7 @@ const READER_LOCALE = getLocales()[0].languageTag;
 function createFormatters(currency: string, timezone: string) {
   const formatDate = (date: string, style?: DateStyle) => formatCalendarDate(date, style, READER_LOCALE);
   const formatTime = (instant: string) => getZonedTime(instant, timezone);
-  const getToday = () => getZonedDate(new Date(), timezone);
+  const getToday = () => getZonedDate(new Date(getCorrectedTimeMs()), timezone);
 
   /** "18:40" today, "yesterday 18:40", "28 Jun, 18:40" this year, and with the year before that. */
   function formatInstant(instant: string): string {

@@ -11,10 +11,12 @@ interface Preferences {
   side: Side;
   /** The session that office screens last showed. */
   officeSessionId: string | null;
+  /** The session that field screens last showed. */
+  fieldSessionId: string | null;
 }
 
 export const usePreferencesStore = create<Preferences>()(
-  persist((): Preferences => ({ theme: 'system', side: 'team', officeSessionId: null }), {
+  persist((): Preferences => ({ theme: 'system', side: 'team', officeSessionId: null, fieldSessionId: null }), {
     name: 'bunkbell.preferences',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),

@@ -1,0 +1,73 @@
+import { SYNC_CHANNEL } from '@bunkbell/core/sync/events';
+import type { FactSet } from '@bunkbell/core/sync/facts';
+import { throttle } from 'es-toolkit/function';
+import { attemptAsync } from 'es-toolkit/util';
+import { AppState } from 'react-native';
+import { addServerEventListener, subscribeToChannel } from '../api/socket';
+import { useCampStore } from '../store/camp-store';
+import { useConnectionStore } from '../store/connection-store';
+import { coalesceCalls } from './coalesce-calls';
+import type { SyncEngine } from './sync-engine';
+
+const LIVE_INTERVAL_MS = 30_000;
+const POLLING_INTERVAL_MS = 5000;
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 8000;
+const CHANGE_THROTTLE_MS = 1000;
+
+function getNextSyncDelay(failureCount: number): number {
+  if (failureCount > 0) return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+  return useConnectionStore.getState().isSocketLive ? LIVE_INTERVAL_MS : POLLING_INTERVAL_MS;
+}
+
+/** Runs the catch-up at start, on reconnect, on return to the foreground, on a change event and on a timer. */
+export function startSyncScheduler(engine: SyncEngine, signal: AbortSignal) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+  let hasMissedEvents = false;
+
+  const syncNow = coalesceCalls(async () => {
+    if (signal.aborted) return false;
+    clearTimeout(timer);
+    hasMissedEvents = false;
+    const [error] = await attemptAsync<void, Error>(engine.catchUp);
+    if (signal.aborted) return false;
+    failureCount = error ? failureCount + 1 : 0;
+    // After missed events another run is already queued, and it reports in place of this one.
+    if (!hasMissedEvents) useCampStore.setState({ error, isCaughtUp: !error });
+    timer = setTimeout(() => void syncNow(), getNextSyncDelay(failureCount));
+    return !error;
+  });
+  const syncThrottled = throttle(() => void syncNow(), CHANGE_THROTTLE_MS);
+
+  function recoverMissedEvents(): void {
+    hasMissedEvents = true;
+    useCampStore.setState({ isCaughtUp: false });
+    void syncNow();
+  }
+
+  function receiveFacts(factSet: Partial<FactSet>): void {
+    engine.receiveFacts(factSet).catch(recoverMissedEvents);
+  }
+
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') recoverMissedEvents();
+  });
+  const stopFunctions = [
+    () => clearTimeout(timer),
+    () => appStateSubscription.remove(),
+    subscribeToChannel(SYNC_CHANNEL),
+    useConnectionStore.subscribe((connection, previousConnection) => {
+      if (connection.isSocketLive && !previousConnection.isSocketLive) recoverMissedEvents();
+    }),
+    addServerEventListener('subscribed', recoverMissedEvents),
+    addServerEventListener('facts.stored', receiveFacts),
+    addServerEventListener('mark.safe', ({ marks }) => receiveFacts({ rollMarks: marks })),
+    addServerEventListener('sync.changed', syncThrottled),
+    addServerEventListener('data.changed', syncThrottled),
+  ];
+  signal.addEventListener('abort', () => stopFunctions.forEach((stop) => stop()));
+
+  void syncNow();
+  return { syncNow };
+}
