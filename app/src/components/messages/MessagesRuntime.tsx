@@ -1,0 +1,11 @@
+import { MESSAGES_CHANNEL } from '@bunkbell/core/messages/events';
+import { useEffect } from 'react';
+import { addServerEventListener, subscribeToChannel } from '../../api/socket';
+import { refreshQueries } from '../../services/query-client';
+
+/** Keeps a parent's inbox and unread count live. */
+export default function MessagesRuntime() {
+  useEffect(() => subscribeToChannel(MESSAGES_CHANNEL), []);
+  useEffect(() => addServerEventListener('message.new', () => void refreshQueries()), []);
+  return null;
+}
