@@ -76,6 +76,9 @@ export function linkGuardian(
       .returning('userId')
       .executeTakeFirst();
     if (insertedRow) {
+      for (const { id, status } of (await listGuardians(context, { childId })).items) {
+        if (status === 'removed') await detachGuardian(context, childId, id);
+      }
       await announceGuardian(context, childId, guardian);
       await recordAudit(context, {
         action: 'child.guardianLinked',

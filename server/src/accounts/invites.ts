@@ -34,19 +34,20 @@ export class EmailTakenError extends RuleError {
  */
 export async function upsertInvitees(
   context: InviterContext,
-  invitees: { id?: string; email: string; name?: string }[],
+  invitees: { id?: string; email: string; name?: string; phone?: string | null }[],
   roles: Role[],
 ) {
-  const records = invitees.map(({ id = randomUUID(), email, name = email }) => ({
+  const records = invitees.map(({ id = randomUUID(), email, name = email, phone }) => ({
     id,
     email,
+    phone,
     name,
     folded: foldSearchText(name),
   }));
   const { rows } = await sql<{ id: string; email: string }>`
-    insert into users (id, email, name, search_name, org_id, roles, created_at)
+    insert into users (id, email, phone, name, search_name, org_id, roles, created_at)
     select invitee.*, ${context.actor.orgId}, ${roles}, ${getNow(context)}
-    from json_to_recordset(${JSON.stringify(records)}) as invitee (id uuid, email text, name text, folded text)
+    from json_to_recordset(${JSON.stringify(records)}) as invitee (id uuid, email text, phone text, name text, folded text)
     order by email
     on conflict (email) do update
       set name = case when excluded.name = excluded.email then users.name else excluded.name end,

@@ -29,8 +29,13 @@ function changePerson(
 async function correctInvitee(context: ActorContext, person: Person, changes: Partial<Invitee>): Promise<void> {
   const { email = person.email, name = hasKnownName(person) ? person.name : email } = changes;
   if (name === person.name && email === person.email) return;
-  // Otherwise an admin could redirect a reset link, and read a family's medical details.
-  if (person.status === 'active') {
+  const { hasJoinedBefore } = await context.db
+    .selectFrom('users')
+    .select('hasJoinedBefore')
+    .where('id', '=', person.id)
+    .executeTakeFirstOrThrow();
+  // Otherwise an admin could redirect a link, and take over a family's account.
+  if (person.status === 'active' || hasJoinedBefore) {
     throw new RuleError(
       'user_has_joined',
       'This person has joined, so their name and email can’t be changed for them.',
@@ -68,7 +73,13 @@ export function removeUser(outerContext: ActorContext, { id }: { id: string }) {
     await assertAnotherAdmin(context, person);
     await context.db
       .updateTable('users')
-      .set({ removedAt: getNow(context), roles: [], passwordHash: null, invitedAt: null })
+      .set({
+        removedAt: getNow(context),
+        roles: [],
+        passwordHash: null,
+        invitedAt: null,
+        ...(person.status === 'active' && { hasJoinedBefore: true }),
+      })
       .where('id', '=', id)
       .execute();
     for (const child of person.children) await detachGuardian(context, child.id, id);

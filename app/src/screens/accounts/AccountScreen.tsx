@@ -1,10 +1,10 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
-import type { Organisation } from '@bunkbell/core/accounts/schemas';
 import { useState } from 'react';
-import { Linking } from 'react-native';
 import { callApi } from '../../api/client';
 import { describeRoles } from '../../components/accounts/describe-person';
 import { Button, CardList, confirmAction, ListRow, Screen, Section, Segmented, Text } from '../../components/common';
+import { EmailCopiesRow } from '../../components/messages/EmailCopiesRow';
+import { OfficeContact } from '../../components/messages/OfficeContact';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
@@ -32,35 +32,6 @@ function SideSwitch() {
         onPress={() => openScreen(firstTab.name)}
       />
     </CardList>
-  );
-}
-
-function CampContact({ organisation: { name, contactEmail, contactPhone } }: { organisation: Organisation }) {
-  const t = useStrings('accounts');
-  if (!contactEmail && !contactPhone) return null;
-  return (
-    <Section title={name}>
-      <CardList>
-        {contactPhone ? (
-          <ListRow
-            icon="call"
-            tone="good"
-            title={t('account.callCamp')}
-            subtitle={contactPhone}
-            onPress={() => Linking.openURL(`tel:${contactPhone.replace(/[^\d+]/g, '')}`)}
-          />
-        ) : null}
-        {contactEmail ? (
-          <ListRow
-            icon="mail"
-            tone="good"
-            title={t('account.emailCamp')}
-            subtitle={contactEmail}
-            onPress={() => Linking.openURL(`mailto:${contactEmail}`)}
-          />
-        ) : null}
-      </CardList>
-    </Section>
   );
 }
 
@@ -113,6 +84,13 @@ export default function AccountScreen() {
           />
         </CardList>
       </Section>
+      {user.roles.includes('parent') && (
+        <Section title={t('account.family')}>
+          <CardList>
+            <EmailCopiesRow />
+          </CardList>
+        </Section>
+      )}
       <Section title={t('account.theme')}>
         <Segmented
           options={THEME_PREFERENCES.map((value) => ({ value, label: t(`account.themes.${value}`) }))}
@@ -120,7 +98,7 @@ export default function AccountScreen() {
           onChange={(value) => usePreferencesStore.setState({ theme: value })}
         />
       </Section>
-      <CampContact organisation={organisation} />
+      <OfficeContact title={organisation.name} />
       <Button variant="dangerOutline" icon="log-out-outline" label={t('account.signOut')} onPress={signOut} />
       {openSheet === 'details' && <OwnDetailsSheet onClose={closeSheet} />}
       {openSheet === 'password' && <ChangePasswordSheet onClose={closeSheet} />}

@@ -105,6 +105,7 @@ export default function PeopleScreen() {
         title={t('people.title')}
         subtitle={counts && t('people.subtitle', { count: counts.active + counts.invited + counts.notInvited })}
         actions={[
+          { icon: 'cloud-upload-outline', label: t('people.import'), onPress: () => openScreen('ImportFamilies') },
           { icon: 'person-add', label: t('invite.title'), primary: true, onPress: () => setIsInviteOpen(true) },
         ]}
         query={people}

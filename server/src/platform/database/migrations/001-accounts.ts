@@ -22,6 +22,8 @@ create table users (
   created_at timestamptz not null default now(),
   invited_at timestamptz,
   removed_at timestamptz,
+  -- Set when a user who had joined is removed. It outlasts a new invite.
+  has_joined_before boolean not null default false,
   -- An imported parent is 'notInvited' until an admin sends the invites.
   account_status text not null generated always as (
     case

@@ -12,6 +12,7 @@ import bands from './011-bands';
 import arrivals from './012-arrivals';
 import medical from './013-medical';
 import sync from './014-sync';
+import imports from './015-imports';
 
 /** Applied in key order. A released migration is never edited: add a new one. */
 export const MIGRATIONS = {
@@ -29,4 +30,5 @@ export const MIGRATIONS = {
   '012-arrivals': arrivals,
   '013-medical': medical,
   '014-sync': sync,
+  '015-imports': imports,
 };
