@@ -1,4 +1,6 @@
 import type { RouteTable } from '../common/route';
+import { balanceRoutes } from './balance-routes';
 import { feeRoutes } from './fee-routes';
+import { ledgerRoutes } from './ledger-routes';
 
-export const billingRoutes = { ...feeRoutes } as const satisfies RouteTable;
+export const billingRoutes = { ...feeRoutes, ...balanceRoutes, ...ledgerRoutes } as const satisfies RouteTable;

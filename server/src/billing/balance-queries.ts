@@ -1,0 +1,63 @@
+import type { BalanceSummary } from '@bunkbell/core/billing/balances';
+import { sql, type Expression } from 'kysely';
+import { getToday, type ActorContext, type Context } from '../platform/context';
+import { buildHasPendingPaymentSql } from './charges';
+
+type LineTotals = Pick<BalanceSummary, 'chargedMinor' | 'paidMinor' | 'balanceMinor' | 'overdueMinor' | 'dueDate'>;
+
+/** Registrations, each joined to the `totals` of its lines as of `today`. Payments clear the oldest charges first. */
+export function joinLineTotals(context: Context, today: string | Expression<string>) {
+  const totals = sql<LineTotals>`(
+    select balance_minor, paid_minor, balance_minor + paid_minor as charged_minor,
+      greatest(0, balance_minor - upcoming_minor) as overdue_minor,
+      case when balance_minor > upcoming_minor then missed_date when balance_minor > 0 then next_date end as due_date
+    from (
+      select coalesce(sum(amount_minor), 0) as balance_minor,
+        coalesce(-sum(amount_minor) filter (where kind in ('payment', 'refund')), 0) as paid_minor,
+        coalesce(sum(amount_minor) filter (where kind in ('fee', 'extra') and (due_date < ${today}) is not true), 0) as upcoming_minor,
+        max(due_date) filter (where due_date < ${today}) as missed_date,
+        min(due_date) filter (where due_date >= ${today}) as next_date
+      from line_items where registration_id = registrations.id
+    ) as sums
+  )`;
+  return context.db.selectFrom('registrations').innerJoinLateral(totals.as('totals'), (join) => join.onTrue());
+}
+
+export function selectBalanceSummaries(context: Context, today: string | Expression<string>) {
+  // Subqueries in place of joins, so that a list computes them only for the rows of its page.
+  return joinLineTotals(context, today)
+    .selectAll('totals')
+    .select([
+      'registrations.id as registrationId',
+      'registrations.status',
+      'registrations.sessionId',
+      sql<string>`(select name from sessions where id = registrations.session_id)`.as('sessionName'),
+      sql<BalanceSummary['child']>`(
+        select json_build_object('id', id, 'firstName', first_name, 'lastName', last_name, 'photoId', photo_id)
+        from children where id = registrations.child_id
+      )`.as('child'),
+      sql<string | null>`(
+        select users.name from children join users on users.id = parent_id where children.id = registrations.child_id
+      )`.as('parentName'),
+      sql<string | null>`(select max(sent_on) from payment_reminders where registration_id = registrations.id)`.as(
+        'remindedOn',
+      ),
+      buildHasPendingPaymentSql('registrations.id').as('hasPendingPayment'),
+    ]);
+}
+
+export function readBalanceSummary(context: ActorContext, registrationId: string): Promise<BalanceSummary> {
+  return selectBalanceSummaries(context, getToday(context))
+    .where('registrations.id', '=', registrationId)
+    .executeTakeFirstOrThrow();
+}
+
+export function selectLineItems(context: Context) {
+  return context.db
+    .selectFrom('lineItems')
+    .leftJoin('users', 'users.id', 'lineItems.authorId')
+    .leftJoin('payments', 'payments.id', 'lineItems.paymentId')
+    .selectAll('lineItems')
+    .select(['users.name as authorName', 'payments.receiptNumber'])
+    .orderBy('lineItems.sequenceNumber');
+}
