@@ -5,6 +5,7 @@ import { openSqlite } from '../storage/open-sqlite';
 import { useCampStore, useTabLockStore, type SyncActions } from '../store/camp-store';
 import { useConnectionStore } from '../store/connection-store';
 import type { SignIn } from '../store/sign-in-store';
+import { startAbsenceToasts } from './absence-toasts';
 import { startPhotoPrefetch } from './child-photos';
 import { listFactEntries } from './fact-index';
 import { LocalCamp } from './local-camp';
@@ -63,6 +64,7 @@ export async function startSync({ token, profile }: SignIn, signal: AbortSignal)
   if (signal.aborted) return;
   useCampStore.setState({ status: 'ready', actions: connectCamp(camp, token, signal) });
   startPhotoPrefetch(signal);
+  if (owner.roles.includes('coordinator')) startAbsenceToasts(owner.userId, signal);
   await camp.loadOlderMarks();
 }
 

@@ -18,6 +18,8 @@ export const rollCallSchema = z.object({
   startedBy: z.string(),
   closedAt: instantSchema.nullable(),
   closedBy: z.string().nullable(),
+  /** Who had no mark when it was finished. */
+  unmarkedChildIds: z.array(z.string()).nullable(),
   revision: z.number(),
 });
 export type RollCall = z.output<typeof rollCallSchema>;
@@ -31,6 +33,7 @@ export const rollCallInputSchema = z.object({
   dueAt: instantInputSchema.nullable().default(null),
   startedAt: instantInputSchema,
   closedAt: instantInputSchema.nullable().default(null),
+  unmarkedChildIds: z.array(idSchema).max(20_000).nullable().default(null),
 });
 
 export const rollMarkSchema = z.object({

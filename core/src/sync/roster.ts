@@ -19,6 +19,8 @@ const childSchema = z.object({
   dob: z.string().optional(),
   photoId: z.string().nullable(),
   status: z.enum(ROSTER_STATUSES),
+  /** The latest check-in. */
+  checkedInAt: instantSchema.nullable(),
   groupId: z.string().nullable(),
   roomId: z.string().nullable(),
   hasAllergy: z.boolean(),

@@ -12,12 +12,12 @@ export async function storeRollCalls(
 ): Promise<RollCall[]> {
   await sql`
     insert into roll_calls as stored
-      (id, org_id, session_id, group_id, kind, due_at, started_at, started_by, closed_at, closed_by)
+      (id, org_id, session_id, group_id, kind, due_at, started_at, started_by, closed_at, closed_by, unmarked_child_ids)
     select incoming.id, sessions.org_id, sessions.id, groups.id, 'routine', "dueAt", "startedAt", ${actor.userId},
-           "closedAt", case when "closedAt" is not null then ${actor.userId}::uuid end
+           "closedAt", case when "closedAt" is not null then ${actor.userId}::uuid end, "unmarkedChildIds"
     from json_to_recordset(${JSON.stringify(records)}) as incoming (
       id uuid, "sessionId" uuid, "groupId" uuid, kind text,
-      "dueAt" timestamptz, "startedAt" timestamptz, "closedAt" timestamptz
+      "dueAt" timestamptz, "startedAt" timestamptz, "closedAt" timestamptz, "unmarkedChildIds" uuid[]
     )
     left join groups on groups.id = "groupId"
     join sessions on sessions.id = case when "groupId" is null then "sessionId" else groups.session_id end
@@ -28,7 +28,9 @@ export async function storeRollCalls(
       started_by = case when excluded.started_at < stored.started_at then excluded.started_by else stored.started_by end,
       closed_at = least(stored.closed_at, excluded.closed_at),
       closed_by = case when excluded.closed_at < coalesce(stored.closed_at, 'infinity')
-                  then excluded.closed_by else stored.closed_by end
+                  then excluded.closed_by else stored.closed_by end,
+      unmarked_child_ids = case when excluded.closed_at < coalesce(stored.closed_at, 'infinity')
+                           then excluded.unmarked_child_ids else stored.unmarked_child_ids end
     where (stored.session_id, stored.group_id, stored.kind)
       is not distinct from (excluded.session_id, excluded.group_id, excluded.kind)`.execute(db);
 

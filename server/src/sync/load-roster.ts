@@ -20,6 +20,10 @@ async function loadChildren({ db, actor }: ActorContext, session: RosterSession)
       sql<boolean>`coalesce((select has_allergy from medical_profiles where child_id = children.id), false)`.as(
         'hasAllergy',
       ),
+      sql<string | null>`(
+        select max(at) from status_changes
+        where child_id = children.id and registration_id = registrations.id and status = 'checkedIn'
+      )`.as('checkedInAt'),
       sql<RosterChild['guardians']>`(
         select coalesce(json_agg(json_build_object('id', id, 'name', name, 'phone', phone) order by search_name), '[]')
         from guardians join users on users.id = guardians.user_id
@@ -40,6 +44,8 @@ async function loadChildren({ db, actor }: ActorContext, session: RosterSession)
     ...row,
     age: getAgeOnDate(row.dob, session.startDate),
     dob: isMedic ? row.dob : undefined,
+    // An accepted child's only check-in is one that was undone.
+    checkedInAt: row.status === 'accepted' ? null : row.checkedInAt,
   }));
 }
 

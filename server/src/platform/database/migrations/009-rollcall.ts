@@ -14,6 +14,7 @@ create table roll_calls (
   started_by uuid not null references users,
   closed_at timestamptz,
   closed_by uuid references users,
+  unmarked_child_ids uuid[],
   revision integer not null default 1,
   xid xid8 not null default pg_current_xact_id()
 );

@@ -33,6 +33,9 @@ for each row when (new.status not in ('submitted', 'waitlisted')) execute functi
 create trigger record_roster_change after update on registrations
 for each row execute function record_roster_change_by_session();
 
+create trigger record_roster_change after insert on status_changes
+for each row when (new.status = 'checkedIn') execute function record_roster_change_by_child();
+
 create trigger record_roster_change after update on children
 for each row execute function record_roster_change_of_child();
 
