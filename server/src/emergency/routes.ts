@@ -1,4 +1,22 @@
+import { STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { emergencyRoutes } from '@bunkbell/core/emergency/routes';
 import { defineArea } from '../platform/area';
+import { getMusterSheet } from './muster-sheet';
+import { getEmergency, listEmergencies } from './read-emergencies';
+import { getEmergencyReport, getEmergencyReportPdf } from './report';
+import { endEmergency, startEmergency } from './start-and-end';
 
-export const emergencyArea = defineArea({ routes: emergencyRoutes, handlers: {} });
+export const emergencyArea = defineArea({
+  routes: emergencyRoutes,
+  handlers: {
+    startEmergency,
+    endEmergency,
+    listEmergencies,
+    getEmergency,
+    getEmergencyReport,
+    getEmergencyReportPdf,
+    getMusterSheet,
+  },
+  resources: { emergency: { table: 'emergencies' } },
+  channels: { emergency: { access: STAFF_ROLES, resource: 'emergency' } },
+});

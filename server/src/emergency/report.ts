@@ -1,0 +1,109 @@
+import { formatCalendarDate, DOCUMENT_LOCALE } from '@bunkbell/core/common/date-format';
+import { getDateFormatter, getZonedDate } from '@bunkbell/core/common/dates';
+import { findAllSafeTime } from '@bunkbell/core/emergency/board';
+import { formatElapsedTime } from '@bunkbell/core/emergency/duration';
+import type { EmergencyReport } from '@bunkbell/core/emergency/report';
+import { findRespondedUserIds } from '@bunkbell/core/emergency/responses';
+import { getFullName } from '@bunkbell/core/registration/child';
+import { sortBy, upperFirst } from 'es-toolkit';
+import { sql } from 'kysely';
+import type { FileDownload } from '../platform/area';
+import type { ActorContext, Context } from '../platform/context';
+import { createPdfFigures, createPdfHeading, createPdfTable } from '../platform/pdf/content';
+import { renderPdf } from '../platform/pdf/render-pdf';
+import { getSession } from '../sessions/read-sessions';
+import { getEmergencyName } from './describe-emergency';
+import { loadBoard, selectEmergencyActions } from './read-emergencies';
+import { buildTimeline } from './timeline';
+
+function listChildren(context: Context, sessionId: string, childIds: string[]) {
+  return context.db
+    .selectFrom('children')
+    .leftJoin('registrations', (join) =>
+      join
+        .onRef('childId', '=', 'children.id')
+        .on('registrations.sessionId', '=', sessionId)
+        .on('status', '<>', 'cancelled'),
+    )
+    .leftJoin('groups', 'groups.id', 'registrations.groupId')
+    .select(['children.id', 'firstName', 'lastName', 'groups.name as groupName'])
+    .where('children.id', '=', sql<string>`any(${[...new Set(childIds)]})`)
+    .orderBy('children.searchName')
+    .execute();
+}
+
+export async function getEmergencyReport(context: Context, { id }: { id: string }): Promise<EmergencyReport> {
+  const loadedBoard = await loadBoard(context, id);
+  const { summary, board, emergencies, marks, withdrawals } = loadedBoard;
+  const userIds = new Set([
+    ...emergencies.flatMap(({ startedBy, endedBy }) => [startedBy, endedBy]),
+    ...[...marks, ...withdrawals].map(({ byUserId }) => byUserId),
+  ]);
+  const [session, actions, users, children] = await Promise.all([
+    getSession(context, { id: summary.sessionId }),
+    selectEmergencyActions(context).where('emergencyId', '=', summary.id).execute(),
+    context.db
+      .selectFrom('users')
+      .select(['id', 'name'])
+      .where('id', '=', sql<string>`any(${[...userIds]})`)
+      .execute(),
+    listChildren(context, summary.sessionId, [...board.countedChildIds, ...marks.map(({ childId }) => childId)]),
+  ]);
+  const namedChildren = children.map((child) => ({ ...child, name: getFullName(child) }));
+  const namesById = new Map([...users, ...namedChildren].map((person) => [person.id, person.name]));
+  const getName = (personId: string) => namesById.get(personId) ?? '';
+
+  const childRows = namedChildren.flatMap((child) => {
+    const mark = board.safeMarksByChildId.get(child.id)?.[0];
+    if (!mark && !board.countedChildIds.has(child.id)) return [];
+    return [{ ...child, safeAt: mark?.at ?? null, markedByName: mark ? getName(mark.byUserId) : null }];
+  });
+  return {
+    ...summary,
+    sessionName: session.name,
+    allSafeAt: findAllSafeTime(board),
+    respondedStaffCount: findRespondedUserIds(summary.id, emergencies, actions).size,
+    timeline: buildTimeline(loadedBoard, getName),
+    children: sortBy(childRows, [({ safeAt }) => safeAt !== null]),
+  };
+}
+
+export async function getEmergencyReportPdf(context: ActorContext, input: { id: string }): Promise<FileDownload> {
+  const report = await getEmergencyReport(context, input);
+  const { timezone } = context.actor;
+  const timeFormatter = getDateFormatter(DOCUMENT_LOCALE, { timeZone: timezone, timeStyle: 'medium' });
+  const formatTime = (instant: string) => timeFormatter.format(new Date(instant));
+  const date = getZonedDate(report.startedAt, timezone);
+  const musterText = report.musterPoint && `Muster at ${report.musterPoint}`;
+
+  return renderPdf(context, {
+    fileName: `emergency-report-${date}.pdf`,
+    title: `${upperFirst(getEmergencyName(report))} report`,
+    subtitle: [report.sessionName, formatCalendarDate(date), musterText].filter(Boolean).join(' · '),
+    content: [
+      createPdfFigures([
+        { label: 'Safe', value: `${report.counts.safe} of ${report.counts.total}` },
+        {
+          label: 'Time to all safe',
+          value: report.allSafeAt ? formatElapsedTime(report.startedAt, report.allSafeAt) : '–',
+        },
+        { label: 'Staff who responded', value: String(report.respondedStaffCount) },
+      ]),
+      createPdfHeading('Timeline'),
+      createPdfTable(
+        [{ title: 'Time' }, { title: 'What happened', flex: 7 }],
+        report.timeline.map(({ at, text }) => [formatTime(at), text]),
+      ),
+      createPdfHeading('Children'),
+      createPdfTable(
+        [{ title: 'Child', flex: 1.5 }, { title: 'Group' }, { title: 'Marked safe' }, { title: 'By' }],
+        report.children.map(({ name, groupName, safeAt, markedByName }) => [
+          name,
+          groupName ?? '',
+          safeAt ? formatTime(safeAt) : { text: 'Unaccounted', style: 'danger' },
+          markedByName ?? '',
+        ]),
+      ),
+    ],
+  });
+}
