@@ -68,3 +68,12 @@ export const otherCollectorSchema = z.object({
 
 /** An empty note removes the restriction. */
 export const releaseRestrictionSchema = z.object({ note: createOptionalTextSchema(500) });
+
+const idCheckFields = { isIdChecked: z.literal(true, 'Check their ID first') };
+
+export const namedCollectorFormSchema = z.object({
+  collectorId: z.string().min(1, 'Choose who is collecting'),
+  ...idCheckFields,
+});
+
+export const otherCollectorFormSchema = otherCollectorSchema.extend(idCheckFields);

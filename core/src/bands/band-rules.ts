@@ -35,7 +35,10 @@ export function isReadingRecognised(reading: BandReading, band: Band | undefined
   return band !== undefined && band.revokedAt === null && band.childId === reading.childId;
 }
 
-function applyChange(band: Band | undefined, { bandId, childId, action, at, byUserId }: BandChange): Band | undefined {
+export function applyBandChange(
+  band: Band | undefined,
+  { bandId, childId, action, at, byUserId }: BandChange,
+): Band | undefined {
   if (band && band.childId !== childId) return band;
   if (action === 'revoked') return band && { ...band, revokedAt: band.revokedAt ?? at };
   const locked = action === 'locked';
@@ -63,7 +66,7 @@ function revokeReplacedBands(bands: Band[]): Band[] {
 export function applyBandChanges(bands: readonly Band[], changes: readonly BandChange[]): Band[] {
   const bandsById = new Map(bands.map((band) => [band.id, band]));
   for (const change of sortBy(changes, ['at'])) {
-    const band = applyChange(bandsById.get(change.bandId), change);
+    const band = applyBandChange(bandsById.get(change.bandId), change);
     if (band) bandsById.set(band.id, band);
   }
   return revokeReplacedBands([...bandsById.values()]);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { instantSchema } from '../common/fields';
+import { idSchema, instantInputSchema, instantSchema } from '../common/fields';
 
 /** A tag's UID, normalised to upper-case hex. Readers often print it with separators. */
 export const tagUidSchema = z
@@ -19,12 +19,25 @@ export const bandSchema = z.object({
 });
 export type Band = z.output<typeof bandSchema>;
 
-export const BAND_ACTIONS = ['written', 'locked', 'revoked'] as const;
+export const bandEventInputSchema = z.object({
+  id: idSchema,
+  sessionId: idSchema,
+  childId: idSchema,
+  bandId: z.union([z.string().regex(/^QR[0-9A-F]{16}$/), tagUidSchema]),
+  action: z.enum(['written', 'locked', 'revoked']),
+  at: instantInputSchema,
+});
 
-export interface BandChange {
-  bandId: string;
-  childId: string;
-  action: (typeof BAND_ACTIONS)[number];
-  at: string;
-  byUserId: string;
-}
+/** What a phone did to a band. */
+export const bandEventSchema = z.object({
+  id: z.string(),
+  sessionId: z.string(),
+  childId: z.string(),
+  bandId: z.string(),
+  action: bandEventInputSchema.shape.action,
+  at: instantSchema,
+  byUserId: z.string(),
+});
+export type BandEvent = z.output<typeof bandEventSchema>;
+
+export type BandChange = Omit<BandEvent, 'id' | 'sessionId'>;

@@ -15,7 +15,7 @@ create table bands (
   primary key (org_id, id)
 );
 create index on bands (child_id);
-comment on table bands is 'roster';
+call track_roster_table('bands');
 
 -- What phones uploaded. The bands table holds the result.
 create table band_events (

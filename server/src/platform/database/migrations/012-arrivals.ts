@@ -13,6 +13,7 @@ create table collections (
   check (collector_id is not null or reason is not null)
 );
 create index on collections (child_id);
+call track_roster_table('collections');
 
 -- Not a column of children, so that no query for a parent can select it by accident.
 create table release_restrictions (

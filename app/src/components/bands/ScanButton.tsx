@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../i18n/useStrings';
+import { Button, Notice } from '../common';
+import type { ButtonVariant } from '../common/Button';
+import type { ScanRequest } from './scan-feedback';
+import { useBandScanner } from './useBandScanner';
+
+interface ScanButtonProps extends ScanRequest {
+  label?: string;
+  variant?: ButtonVariant;
+}
+
+/** Fills the free width of its row. When the device can't scan, a settings prompt takes its place. */
+export function ScanButton({ label, variant, ...request }: ScanButtonProps) {
+  const t = useStrings('bands');
+  const { canScan, action, sheet } = useBandScanner(request);
+  if (!canScan) {
+    return (
+      <View style={styles.prompt}>
+        <Notice icon="settings" text={t('settings.prompt')} onPress={action.onPress} />
+      </View>
+    );
+  }
+  return (
+    <>
+      <Button grow {...action} label={label ?? action.label} variant={variant} />
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ prompt: { flexGrow: 1, flexShrink: 1 } });

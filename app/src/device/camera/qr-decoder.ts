@@ -1,0 +1,4 @@
+/** Phones decode QR codes natively. */
+export function isQrScanningSupported(): Promise<boolean> {
+  return Promise.resolve(true);
+}

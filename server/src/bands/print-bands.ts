@@ -1,0 +1,82 @@
+import { formatQrText, PRINTED_BAND_ID_PREFIX } from '@bunkbell/core/bands/band-content';
+import { groupActiveBands } from '@bunkbell/core/bands/band-status';
+import type { bandsRoutes } from '@bunkbell/core/bands/routes';
+import type { Band } from '@bunkbell/core/bands/schemas';
+import { getFullName } from '@bunkbell/core/registration/child';
+import { randomBytes } from 'node:crypto';
+import type { FileDownload, HandlerInput } from '../platform/area';
+import { getNow, runInTransaction, type ActorContext } from '../platform/context';
+import { RuleError, TooLargeError } from '../platform/errors';
+import { renderPdf } from '../platform/pdf/render-pdf';
+import { drawBandSheets, SHEET_MARGIN, type PrintedBand } from './band-sheet';
+import { lockBands, saveBandChanges } from './save-bands';
+import { loadBandsRoster } from './sync';
+
+const MAX_PRINTED_BANDS = 2000;
+
+type PrintInput = HandlerInput<typeof bandsRoutes.printBands>;
+
+function createPrintedBandId(): string {
+  return PRINTED_BAND_ID_PREFIX + randomBytes(8).toString('hex').toUpperCase();
+}
+
+async function listChildren(context: ActorContext, { sessionId, groupId, childId }: PrintInput) {
+  let query = context.db
+    .selectFrom('registrations')
+    .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
+    .innerJoin('children', 'children.id', 'registrations.childId')
+    .leftJoin('groups', 'groups.id', 'registrations.groupId')
+    .select(['children.id', 'firstName', 'lastName', 'groups.name as groupName', 'groups.colour as groupColour'])
+    .where('sessions.id', '=', sessionId)
+    .where('sessions.status', '<>', 'closed')
+    .where('registrations.status', 'in', ['accepted', 'checkedIn']);
+  if (groupId) query = query.where('groups.id', '=', groupId);
+  if (childId) query = query.where('children.id', '=', childId);
+  const children = await query.orderBy('groups.name').orderBy('children.searchName').execute();
+  if (children.length <= MAX_PRINTED_BANDS) return children;
+  throw new TooLargeError(`One PDF holds at most ${MAX_PRINTED_BANDS} bands. Print one group at a time.`);
+}
+
+/** Gives a printed band to each selected child who has none for this stay. */
+async function issuePrintedBands(context: ActorContext, input: PrintInput): Promise<PrintedBand[]> {
+  const children = await listChildren(context, input);
+  const storedBands = await lockBands(
+    context,
+    children.map((child) => child.id),
+  );
+  const bandsByChildId = groupActiveBands((await loadBandsRoster(context, { id: input.sessionId })).bands, []);
+  const findCurrentBand = (childId: string, kind: Band['kind']) =>
+    bandsByChildId[childId]?.find((band) => band.kind === kind && band.status !== 'earlierStay');
+
+  const entries = children
+    .filter(({ id }) => !(input.skipsChildrenWithTags && findCurrentBand(id, 'tag')))
+    .map((child) => ({ child, bandId: findCurrentBand(child.id, 'printed')?.id ?? createPrintedBandId() }));
+  if (entries.length === 0) throw new RuleError('nothing_to_print', 'None of these children needs a printed band.');
+
+  const change = { action: 'locked', at: getNow(context), byUserId: context.actor.userId } as const;
+  await saveBandChanges(
+    context,
+    storedBands,
+    entries.map(({ child, bandId }) => ({ ...change, bandId, childId: child.id })),
+  );
+  return entries.map(({ child, bandId }) => ({
+    ...child,
+    childName: getFullName(child),
+    qrText: formatQrText({ id: bandId, childId: child.id }),
+  }));
+}
+
+export async function printBands(context: ActorContext, input: PrintInput): Promise<FileDownload> {
+  const bands = await runInTransaction(context, (transactionContext) => issuePrintedBands(transactionContext, input));
+  const camp = await context.db
+    .selectFrom('organisations')
+    .select(['name', 'contactPhone'])
+    .where('id', '=', context.actor.orgId)
+    .executeTakeFirstOrThrow();
+  return renderPdf(context, {
+    fileName: 'QR bands.pdf',
+    title: 'QR bands',
+    barePageMargins: SHEET_MARGIN,
+    content: drawBandSheets(bands, camp),
+  });
+}
