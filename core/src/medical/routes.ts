@@ -1,7 +1,10 @@
 import * as z from 'zod';
 import { idSchema } from '../common/fields';
-import type { RouteTable } from '../common/route';
+import { emptySchema, type RouteTable } from '../common/route';
+import { orderRoutes } from './order-routes';
 import { medicalInputSchema, medicalProfileSchema } from './profile';
+
+const idInputSchema = z.object({ id: idSchema });
 
 export const medicalRoutes = {
   getMedicalProfile: {
@@ -9,7 +12,7 @@ export const medicalRoutes = {
     path: '/children/:id/medical',
     summary: 'A child’s medical details',
     access: ['parent', 'medic'],
-    input: z.object({ id: idSchema }),
+    input: idInputSchema,
     references: { id: 'child' },
     output: medicalProfileSchema,
   },
@@ -22,4 +25,50 @@ export const medicalRoutes = {
     references: { id: 'child' },
     output: medicalProfileSchema,
   },
+  markChangeSeen: {
+    method: 'POST',
+    path: '/medical-changes/:id/seen',
+    summary: 'Take a guardian’s edit off the medics’ list',
+    access: ['medic'],
+    input: idInputSchema,
+    references: { id: 'medicalChange' },
+    output: emptySchema,
+  },
+  setMustSeeMedic: {
+    method: 'PUT',
+    path: '/registrations/:id/see-medic',
+    summary: 'Set or clear “See the medic before leaving”',
+    access: ['medic'],
+    input: idInputSchema.extend({ mustSeeMedic: z.boolean() }),
+    references: { id: 'registration' },
+    output: emptySchema,
+  },
+  exportChildChart: {
+    method: 'GET',
+    path: '/children/:id/medical-chart.pdf',
+    summary: 'A child’s medical details, medication chart and clinic visits',
+    access: ['medic'],
+    input: idInputSchema,
+    references: { id: 'child' },
+    output: 'file',
+  },
+  exportSessionCharts: {
+    method: 'GET',
+    path: '/sessions/:id/medical-charts.pdf',
+    summary: 'The chart of every child who has an order or a clinic visit in a session',
+    access: ['medic'],
+    input: idInputSchema,
+    references: { id: 'session' },
+    output: 'file',
+  },
+  exportKitchenSheet: {
+    method: 'GET',
+    path: '/sessions/:id/kitchen-sheet.pdf',
+    summary: 'A session’s allergies and dietary needs',
+    access: ['medic'],
+    input: idInputSchema,
+    references: { id: 'session' },
+    output: 'file',
+  },
+  ...orderRoutes,
 } as const satisfies RouteTable;

@@ -1,6 +1,7 @@
 import type { MedicalAnswers, MedicalProfile } from '@bunkbell/core/medical/profile';
 import { sql } from 'kysely';
-import type { Context } from '../platform/context';
+import { recordAudit } from '../platform/audit';
+import type { ActorContext, Context } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 
 /** One row per child, with blank answers for a child who has no profile yet. */
@@ -20,8 +21,13 @@ export function selectProfiles(context: Pick<Context, 'db'>) {
     ]);
 }
 
-export function getMedicalProfile(context: Context, { id }: { id: string }): Promise<MedicalProfile> {
+export function loadProfile(context: Context, childId: string): Promise<MedicalProfile> {
   return selectProfiles(context)
-    .where('children.id', '=', id)
+    .where('children.id', '=', childId)
     .executeTakeFirstOrThrow(() => new ForbiddenError());
+}
+
+export async function getMedicalProfile(context: ActorContext, { id }: { id: string }): Promise<MedicalProfile> {
+  if (context.scope === 'organisation') await recordAudit(context, { action: 'medicalRecord.viewed', subjectId: id });
+  return loadProfile(context, id);
 }

@@ -14,7 +14,8 @@ import { getNow, getToday, runInTransaction, type ActorContext } from '../platfo
 import { notifyGuardians } from '../platform/recipients';
 import { assertNoEditConflict } from './edit-conflicts';
 import { notifyMedics } from './notify-medics';
-import { getMedicalProfile } from './read-profile';
+import { lockChildren } from './lock-children';
+import { loadProfile } from './read-profile';
 
 // `medications` is optional in requests, so omitting it must not leave a profile incomplete.
 const INITIAL_ANSWERS: MedicalAnswers = {
@@ -45,13 +46,17 @@ function applyInput(stored: MedicalAnswers, input: MedicalInput): MedicalAnswers
   };
 }
 
-async function upsertProfile(context: ActorContext, childId: string, answers: MedicalAnswers, updatedAt: string) {
+function buildProfileUpsert(context: ActorContext, childId: string, answers: MedicalAnswers, updatedAt: string) {
   const columns = { ...answers, medications: answers.medications && JSON.stringify(answers.medications), updatedAt };
-  await context.db
+  return context.db
     .insertInto('medicalProfiles')
     .values({ ...columns, childId, orgId: context.actor.orgId })
-    .onConflict((conflict) => conflict.column('childId').doUpdateSet(columns))
-    .execute();
+    .onConflict((conflict) => conflict.column('childId').doUpdateSet(columns));
+}
+
+/** The unexecuted statement that stores the profile of a child who is created in the same transaction. */
+export function buildProfileInsert(context: ActorContext, childId: string, input: MedicalInput) {
+  return buildProfileUpsert(context, childId, applyInput(INITIAL_ANSWERS, input), getNow(context));
 }
 
 async function isChildInSession(context: ActorContext, childId: string): Promise<boolean> {
@@ -96,11 +101,10 @@ export async function saveMedicalProfile(
   input: MedicalInput,
   { isNewChild = false } = {},
 ): Promise<void> {
-  if (isNewChild) return upsertProfile(context, childId, applyInput(INITIAL_ANSWERS, input), getNow(context));
+  if (isNewChild) return void (await buildProfileInsert(context, childId, input).execute());
 
-  // Locks the child's row, because the profile's row may not exist yet.
-  await context.db.selectFrom('children').select('id').where('id', '=', childId).forNoKeyUpdate().execute();
-  const stored = await getMedicalProfile(context, { id: childId });
+  await lockChildren(context, [childId]);
+  const stored = await loadProfile(context, childId);
   const answers = applyInput(stored.updatedAt ? stored : INITIAL_ANSWERS, input);
   // updatedAt doubles as the version, so it increases even when the clock does not.
   const earliestTime = stored.updatedAt ? Date.parse(stored.updatedAt) + 1 : 0;
@@ -110,12 +114,12 @@ export async function saveMedicalProfile(
     await assertNoEditConflict(context, stored, answers, input.updatedAt);
     await recordChange(context, stored, answers, updatedAt);
   }
-  await upsertProfile(context, childId, answers, updatedAt);
+  await buildProfileUpsert(context, childId, answers, updatedAt).execute();
 }
 
 export function updateMedicalProfile(outerContext: ActorContext, { id, ...input }: MedicalInput & { id: string }) {
   return runInTransaction(outerContext, async (context) => {
     await saveMedicalProfile(context, id, input);
-    return getMedicalProfile(context, { id });
+    return loadProfile(context, id);
   });
 }

@@ -1,3 +1,4 @@
+import type { EditedAnswers } from '@bunkbell/core/medical/merge-answers';
 import type { MedicalProfile, Medication } from '@bunkbell/core/medical/profile';
 import { t } from 'i18next';
 import type { Form } from '../../hooks/useForm';
@@ -24,7 +25,7 @@ export function listCommonAllergies(): string[] {
   return Object.values(t('commonAllergies', { ns: 'medical', returnObjects: true }));
 }
 
-export function toMedicalFormValues(profile?: Omit<MedicalProfile, 'childId' | 'isComplete'>): MedicalFormValues {
+export function toMedicalFormValues(profile?: EditedAnswers & Pick<MedicalProfile, 'updatedAt'>): MedicalFormValues {
   const commonAllergies = listCommonAllergies();
   const allergies = profile?.allergies ?? [];
   return {

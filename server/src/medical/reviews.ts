@@ -1,0 +1,132 @@
+import type { medicalRoutes } from '@bunkbell/core/medical/routes';
+import type { HandlerInput } from '../platform/area';
+import { recordAudit } from '../platform/audit';
+import { getNow, runInTransaction, type ActorContext } from '../platform/context';
+import { RuleError } from '../platform/errors';
+import { notifyGuardians } from '../platform/recipients';
+import { lockChildren } from './lock-children';
+import { loadProfile } from './read-profile';
+
+interface RequestKey {
+  childId: string;
+  requestId: string;
+  sessionId: string;
+}
+
+/** Resolves to false for a repeated decline. A second confirmation throws, because it would order the drug twice. */
+async function insertReview(context: ActorContext, key: RequestKey, declineReason: string | null): Promise<boolean> {
+  await lockChildren(context, [key.childId]);
+  const { medications } = await loadProfile(context, key.childId);
+  if (!medications?.some(({ id }) => id === key.requestId)) {
+    throw new RuleError('request_changed', 'The family has just changed this medication. Check the child’s record.');
+  }
+  const storedReview = await context.db
+    .selectFrom('medicationReviews')
+    .select('declineReason')
+    .where((builder) => builder.and(key))
+    .executeTakeFirst();
+  if (storedReview?.declineReason === null) {
+    throw new RuleError(
+      'request_confirmed',
+      'A medic has already confirmed this medication. Check the child’s record.',
+    );
+  }
+  if (storedReview && declineReason) return false;
+  const review = { declineReason, at: getNow(context) };
+  await context.db
+    .insertInto('medicationReviews')
+    .values({ ...key, ...review })
+    .onConflict((conflict) => conflict.columns(['childId', 'sessionId', 'requestId']).doUpdateSet(review))
+    .execute();
+  return true;
+}
+
+/** Does nothing for an order that names no request. */
+export async function confirmMedication(context: ActorContext, key: Partial<RequestKey> & { childId: string }) {
+  const { childId, requestId, sessionId } = key;
+  if (!requestId || !sessionId) return;
+  await insertReview(context, { childId, requestId, sessionId }, null);
+  await notifyGuardians(context, [{ childId }]);
+}
+
+export function declineMedication(
+  outerContext: ActorContext,
+  input: HandlerInput<typeof medicalRoutes.declineMedication>,
+) {
+  const { id: childId, requestId, sessionId, reason } = input;
+  return runInTransaction(outerContext, async (context) => {
+    if (!(await insertReview(context, { childId, requestId, sessionId }, reason))) return {};
+    const content = {
+      subject: 'The camp medic has left you a note',
+      paragraphs: ['Please open your child’s medical details in Bunkbell to read it.'],
+      action: { label: 'Read the note', screenPath: `/child/${childId}/medical` },
+    };
+    await notifyGuardians(context, [{ childId, content }]);
+    await recordAudit(context, { action: 'medicalRecord.requestDeclined', subjectId: childId });
+    return {};
+  });
+}
+
+export async function listMedicationReviews(context: ActorContext, { id }: { id: string }) {
+  const items = await context.db
+    .selectFrom('medicationReviews')
+    .innerJoin('sessions', 'sessions.id', 'medicationReviews.sessionId')
+    .select(['requestId', 'declineReason'])
+    .where('childId', '=', id)
+    .where('sessions.status', '<>', 'closed')
+    .orderBy('at', 'desc')
+    .execute();
+  return { items, nextCursor: null };
+}
+
+/** Runs `writeRows`, and audits each child whose row it changed. */
+function runAuditedWrite(
+  outerContext: ActorContext,
+  verb: string,
+  writeRows: (db: ActorContext['db']) => Promise<{ childId: string | null }[]>,
+) {
+  return runInTransaction(outerContext, async (context) => {
+    const childIds = new Set((await writeRows(context.db)).flatMap(({ childId }) => childId ?? []));
+    await recordAudit(
+      context,
+      ...[...childIds].map((subjectId) => ({ action: `medicalRecord.${verb}` as const, subjectId })),
+    );
+    return {};
+  });
+}
+
+export function markChangeSeen(context: ActorContext, { id }: { id: string }) {
+  return runAuditedWrite(context, 'changeSeen', (db) =>
+    db
+      .updateTable('medicalChanges')
+      .set({ isUnseen: false })
+      .where('id', '=', id)
+      .where('isUnseen', '=', true)
+      .returning('childId')
+      .execute(),
+  );
+}
+
+export function reviewDoseRecords(context: ActorContext, { recordIds }: { recordIds: string[] }) {
+  return runAuditedWrite(context, 'alertReviewed', (db) =>
+    db
+      .insertInto('doseReviews')
+      .columns(['recordId', 'childId'])
+      .expression(db.selectFrom('doseRecords').select(['id', 'childId']).where('id', 'in', recordIds).orderBy('id'))
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('childId')
+      .execute(),
+  );
+}
+
+export function setMustSeeMedic(context: ActorContext, { id, mustSeeMedic }: { id: string; mustSeeMedic: boolean }) {
+  return runAuditedWrite(context, mustSeeMedic ? 'leavingFlagSet' : 'leavingFlagCleared', (db) =>
+    db
+      .updateTable('registrations')
+      .set({ mustSeeMedic })
+      .where('id', '=', id)
+      .where('mustSeeMedic', '<>', mustSeeMedic)
+      .returning('childId')
+      .execute(),
+  );
+}
