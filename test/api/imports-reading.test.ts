@@ -79,6 +79,9 @@ describe('CSV', () => {
       `Address,${HEADINGS}\n "1 Lane, Town" , "Wren", Tallowmere , 14 Mar 2016, Odile@Example.org `,
     ],
     ['repeated headings', createCsv(WREN_CELLS, HEADINGS)],
+    ['a repeated row', createCsv(WREN_CELLS, WREN_CELLS)],
+    ['a row of totals', createCsv(WREN_CELLS, 'Total,1')],
+    ['NUL padding and a date as a number', createCsv('Wren\0\0,Tallowmere,42443.0,odile@example.org')],
     ['UTF-16', Buffer.from(`\uFEFF${createCsv(WREN_CELLS)}`, 'utf16le')],
   ])('a file with %s reads like a clean one', async (_, content) => {
     expect(await getPreview(content)).toMatchObject({ questions: [], rows: [WREN] });
@@ -103,6 +106,12 @@ describe('CSV', () => {
       expect(rows).toMatchObject([{ parentEmail: null, problems: [`“${email}” isn’t an email address`] }]);
     },
   );
+
+  test('a namesake with another parent is listed, not merged away', async () => {
+    const { rows } = await getPreview(createCsv(WREN_CELLS, WREN_CELLS.with(3, 'other@example.org')));
+
+    expect(rows).toMatchObject([WREN, { outcome: 'leftOut', problems: [expect.stringContaining('Row 2 has')] }]);
+  });
 
   test('a file without headings keeps its first row', async () => {
     const columns = ['firstName', 'lastName', 'dob', 'parentEmail'].map((field, index) => ({ index, field }));

@@ -45,8 +45,7 @@ export function readDate(text: string): DateReadings {
   const foldedText = foldSearchText(text.slice(0, 100));
   if (SHIFTED_INSTANT.test(foldedText)) return readEitherWay(null);
   const dateText = foldedText.replace(TIME_SUFFIX, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  if (/^[34]\d{4}([.,]0+)?$/.test(dateText))
-    return readEitherWay(addCalendarDays(SPREADSHEET_EPOCH, parseInt(dateText)));
+  if (/^\d{5}$/.test(dateText)) return readEitherWay(addCalendarDays(SPREADSHEET_EPOCH, Number(dateText)));
 
   const numbers = dateText.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;

@@ -10,19 +10,21 @@ const NAME_SUFFIX = /^(jr|sr|ii|iii|iv)\.?$/i;
 const GENDER_PATTERNS: Record<Gender, RegExp> = {
   female: /^(f|female|girl|g|w|weiblich|madchen|fille|feminin|femenino|meisje)$/,
   male: /^(m|male|boy|b|mannlich|junge|garcon|masculin|masculino|jongen)$/,
-  other: /^(x|o|other|non.?binary|nb|d|divers|autre|otro|anders)$/,
+  other: /^(x|o|other|nonbinary|nb|d|divers|autre|otro|anders)$/,
 };
-const BLANK_GENDER = /^(|-|u|n\/a|unknown|unspecified|prefer not to say|unbekannt|inconnu)$/;
+const BLANK_GENDER = /^(|u|na|unknown|unspecified|prefernottosay|unbekannt|inconnu)$/;
 
-/** Removes what a spreadsheet adds around text: stray spaces, invisible marks, and the guards `'+44` and `="0770"`. */
+/** Removes what a spreadsheet adds around text: padding, invisible marks, the guards `'+44` and `="0770"`, and `.0`. */
 export function cleanCell(text: string): string {
   return text
     .normalize('NFC')
     .replace(/[\u00AD\u200B\u2060\uFEFF\p{Bidi_Control}]/gu, '')
+    .replace(/(?<!\0)\0+$/, '')
     .replace(/\s+/g, ' ')
     .trim()
     .replace(/^=?"([^"]*)"$/, '$1')
-    .replace(/^'(?=[-+=@\d])/, '');
+    .replace(/^'(?=[-+=@\d])/, '')
+    .replace(/^(\d+)[.,]0+$/, '$1');
 }
 
 export function isUnreadable(text: string): boolean {
@@ -35,7 +37,7 @@ export function shortenCell(text: string): string {
 
 /** Null for a blank gender, and undefined for one that is not understood. */
 export function parseGender(text: string): Gender | null | undefined {
-  const foldedText = foldSearchText(text);
+  const foldedText = foldSearchText(text).replace(/[\s./-]/g, '');
   return BLANK_GENDER.test(foldedText) ? null : GENDERS.find((gender) => GENDER_PATTERNS[gender].test(foldedText));
 }
 
@@ -52,5 +54,5 @@ export function splitFullName(fullName: string): { firstName: string; lastName: 
 /** The first address of a cell such as "Jo <jo@example.org>; sam@example.org". It is not yet validated. */
 export function extractEmail(text: string): string {
   const firstAddress = /^[^@<]*<([^>]*)>/.exec(text)?.[1] ?? /^[^@]*@[^;,/]*/.exec(text)?.[0] ?? text;
-  return firstAddress.replace(/^mailto:/i, '');
+  return firstAddress.replace(/^mailto:|\.$/gi, '');
 }

@@ -20,6 +20,7 @@ export interface ChildRecord {
   genderText: string;
   guardians: GuardianCells[];
   hasExtraCells: boolean;
+  namesakeRowNumber?: number;
 }
 
 /** A row before it is compared with the organisation's records. */
@@ -67,6 +68,8 @@ export function checkChildRecord(record: ChildRecord, today: string): FamilyRow 
 
   const problems = [
     record.hasExtraCells && 'Has more cells than there are headings, so its columns may have slipped',
+    record.namesakeRowNumber !== undefined &&
+      `Row ${record.namesakeRowNumber} has this name and date of birth too. Link or invite this parent from People`,
     findNameProblem(record, name),
     findDobProblem(record, today),
     !parentEmail && (email ? `${quoteCell(email)} isn’t an email address` : 'Needs a parent’s email'),

@@ -28,12 +28,14 @@ export function selectPeople(context: Context) {
     .$narrowType<Pick<Person, 'roles' | 'status'>>();
 }
 
-export function listUsers(
+export async function listUsers(
   context: ActorContext,
   { search, role, status, ...page }: HandlerInput<typeof accountsRoutes.listUsers>,
 ): Promise<Page<Person>> {
   const { orgId } = context.actor;
-  let query = selectPeople(context)
+  let query = context.db
+    .selectFrom('users')
+    .select('id')
     .where('users.orgId', '=', orgId)
     .where('users.accountStatus', status ? '=' : '<>', status ?? 'removed');
   if (role) query = query.where(sql<SqlBool>`users.roles && ${role === 'staff' ? STAFF_ROLES : [role]}`);
@@ -45,7 +47,14 @@ export function listUsers(
         where children.org_id = ${orgId} and ${matchesSearch(search, ['children.searchName'])}
       ))`);
   }
-  return fetchPage(query.orderBy('users.searchName').orderBy('users.id'), page);
+  // The ids are paged first, because an offset would run the subqueries of `selectPeople` for every skipped row.
+  const { items, nextCursor } = await fetchPage(query.orderBy('searchName').orderBy('id'), page);
+  const people = await selectPeople(context)
+    .where('users.id', '=', sql<string>`any(${items.map(({ id }) => id)})`)
+    .orderBy('searchName')
+    .orderBy('id')
+    .execute();
+  return { items: people, nextCursor };
 }
 
 export async function countUsers(context: ActorContext): Promise<Record<AccountStatus, number>> {

@@ -5,6 +5,7 @@ import { BadInputError } from '../platform/errors';
 import { appendSheetRow } from './sheet-rows';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const DELIMITER_SAMPLE_LENGTH = 100_000;
 
 function parseRows(text: string, delimiter: string, maxRowCount = Infinity) {
   const rows: SheetRow[] = [];
@@ -35,7 +36,7 @@ function findDelimiter(text: string): string {
 
 export function readCsv(rawText: string): Table {
   const text = rawText.replace(/\r\n?/g, '\n');
-  const { rows, malformedRowNumber } = parseRows(text, findDelimiter(text));
+  const { rows, malformedRowNumber } = parseRows(text, findDelimiter(text.slice(0, DELIMITER_SAMPLE_LENGTH)));
   if (malformedRowNumber) {
     throw new BadInputError(
       `Row ${malformedRowNumber} has a stray quotation mark ("). Correct it in the file.`,

@@ -11,6 +11,8 @@ import { readXlsx } from './read-xlsx';
 import { SheetTooLargeError } from './sheet-rows';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
+// A byte that is not UTF-8, or the leading NUL of UTF-16 without a byte-order mark.
+const UNDECODED_TEXT = /\uFFFD|^.?\0/s;
 // Only these are refused, because text can match the two-byte signatures of other formats.
 const REFUSED_FILE_TYPES: Record<string, string> = {
   cfb: 'an old or password-protected Excel file',
@@ -42,7 +44,9 @@ async function readTextTable({ bytes, choices }: ImportFile): Promise<TableResul
   const refusedType = REFUSED_FILE_TYPES[(await fileTypeFromBuffer(bytes).catch(() => undefined))?.ext ?? ''];
   if (refusedType) throw new BadInputError(`This is ${refusedType}. Save the list as CSV or as Excel (.xlsx).`, 'file');
   const text = legacyHookDecode(bytes, choices.encoding ?? 'utf-8');
-  return !choices.encoding && /[\0\uFFFD]/.test(text) ? { question: askForEncoding(bytes) } : { table: readCsv(text) };
+  return !choices.encoding && UNDECODED_TEXT.test(text)
+    ? { question: askForEncoding(bytes) }
+    : { table: readCsv(text) };
 }
 
 export async function readImportFile(file: ImportFile): Promise<FamilyReading> {

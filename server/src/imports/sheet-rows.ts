@@ -4,6 +4,9 @@ import { MAX_IMPORT_COLUMNS } from '@bunkbell/core/imports/schemas';
 import { HEADING_SEARCH_ROWS, type SheetRow } from '@bunkbell/core/imports/table';
 import { TooLargeError } from '../platform/errors';
 
+// Longer than any valid value, so a truncated cell is never imported.
+const MAX_CELL_LENGTH = 1000;
+
 export class SheetTooLargeError extends TooLargeError {
   constructor() {
     const rowLimit = LIMITS.importRows.toLocaleString('en-GB');
@@ -19,6 +22,6 @@ export function appendSheetRow(rows: SheetRow[], rowNumber: number, rawCells: st
   const isOverLimit =
     rows.length > LIMITS.importRows + HEADING_SEARCH_ROWS || rawCells.slice(MAX_IMPORT_COLUMNS).some(Boolean);
   if (isOverLimit) throw new SheetTooLargeError();
-  const cells = rawCells.slice(0, MAX_IMPORT_COLUMNS).map((cell) => cell && cleanCell(cell));
+  const cells = rawCells.slice(0, MAX_IMPORT_COLUMNS).map((cell) => cell && cleanCell(cell.slice(0, MAX_CELL_LENGTH)));
   if (cells.some(Boolean)) rows.push({ rowNumber, cells });
 }
