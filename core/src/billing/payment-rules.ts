@@ -1,3 +1,4 @@
+import { countAvailablePlaces, type Session } from '../sessions/schemas';
 import type { Balance } from './balances';
 import { formatMoney, getMinorUnitsPerMajor, sumAmounts, type AmountMinor } from './money';
 import type { PaymentDetail } from './payments';
@@ -29,4 +30,10 @@ export function getUnpaidDeposit(balance: Balance): AmountMinor {
 
 export function getRefundableAmount(payment: PaymentDetail): AmountMinor {
   return payment.status === 'captured' ? payment.amountMinor - payment.refundedMinor : 0;
+}
+
+/** Why a child cannot be moved to `session`, or undefined if they can. A move never overtakes a waitlist. */
+export function getMoveRefusal(session: Session): string | undefined {
+  if (session.status !== 'open' && session.status !== 'running') return `${session.name} isn’t open.`;
+  return countAvailablePlaces(session) > 0 ? undefined : `${session.name} has no free place.`;
 }

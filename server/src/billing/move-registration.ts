@@ -1,6 +1,7 @@
+import { getMoveRefusal } from '@bunkbell/core/billing/payment-rules';
 import type { billingRoutes } from '@bunkbell/core/billing/routes';
 import type { ConsentRecord, Registration } from '@bunkbell/core/registration/schemas';
-import { countAvailablePlaces, type Session } from '@bunkbell/core/sessions/schemas';
+import type { Session } from '@bunkbell/core/sessions/schemas';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
@@ -27,10 +28,7 @@ async function getTargetRefusal(context: ActorContext, childId: string, session:
     .where('sessionId', '=', session.id)
     .where('status', '<>', 'cancelled')
     .executeTakeFirst();
-  if (liveRegistration) return `This child is already registered for ${session.name}.`;
-  if (session.status !== 'open' && session.status !== 'running') return `${session.name} isn’t open.`;
-  if (countAvailablePlaces(session) <= 0) return `${session.name} has no free place.`;
-  return undefined;
+  return liveRegistration ? `This child is already registered for ${session.name}.` : getMoveRefusal(session);
 }
 
 /** Posts a pair of transfer lines for what is left of each payment, and hands the payments over for later refunds. */

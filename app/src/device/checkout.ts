@@ -1,0 +1,8 @@
+import { openAuthSessionAsync } from 'expo-web-browser';
+
+export const CHECKOUT_RETURN_TARGET: 'web' | 'phone' = 'phone';
+
+/** Opens the provider's page in the system's browser sheet, which closes when the return page links to the app. */
+export async function openCheckout(checkoutUrl: string): Promise<void> {
+  await openAuthSessionAsync(checkoutUrl, 'bunkbell://app/payments', { preferEphemeralSession: true });
+}

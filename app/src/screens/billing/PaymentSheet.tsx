@@ -1,0 +1,88 @@
+import type { Balance } from '@bunkbell/core/billing/balances';
+import { paymentFormSchema } from '@bunkbell/core/billing/inputs';
+import { getMinimumPayment, getPaymentAmountError, getUnpaidDeposit } from '@bunkbell/core/billing/payment-rules';
+import type { Payment } from '@bunkbell/core/billing/payments';
+import { useState } from 'react';
+import { Amount } from '../../components/billing/Amount';
+import { MoneyField, useAmountText } from '../../components/billing/MoneyField';
+import { PaymentNotice } from '../../components/billing/PaymentNotice';
+import { Button, Column, RadioCard, Sheet, Text } from '../../components/common';
+import { useForm } from '../../hooks/useForm';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useProfile } from '../../hooks/useProfile';
+import { useStrings } from '../../i18n/useStrings';
+
+type AmountChoice = 'deposit' | 'whole' | 'other';
+
+interface PaymentSheetProps {
+  balance: Balance;
+  onSubmit: (amountMinor: number) => Promise<Payment>;
+  onClose: () => void;
+}
+
+export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) {
+  const t = useStrings('billing');
+  const { formatMoney } = useFormatters();
+  const { currency } = useProfile().organisation;
+  const { parseAmountField } = useAmountText();
+  const [choice, setChoice] = useState<AmountChoice>('whole');
+  const [lastPayment, setLastPayment] = useState<Payment | null>(null);
+
+  const { balanceMinor } = balance;
+  const minimumMinor = getMinimumPayment(balanceMinor, currency);
+  const presetAmounts = { deposit: getUnpaidDeposit(balance), whole: balanceMinor };
+  const getChosenAmount = (typedText: string) =>
+    choice === 'other' ? parseAmountField(typedText) : presetAmounts[choice];
+
+  const form = useForm({
+    schema: paymentFormSchema.superRefine(({ amountMinor }, refinement) => {
+      const message = getPaymentAmountError(amountMinor, balanceMinor, currency);
+      if (message) refinement.addIssue({ code: 'custom', path: ['amountMinor'], message });
+    }),
+    initialValues: { amountMinor: '' },
+    toInput: (values) => ({ amountMinor: getChosenAmount(values.amountMinor) }),
+    onSubmit: async ({ amountMinor }) => {
+      setLastPayment(null);
+      setLastPayment(await onSubmit(amountMinor));
+    },
+  });
+  const chosenMinor = getChosenAmount(form.values.amountMinor);
+  const bindChoice = (value: AmountChoice) => ({
+    label: t(`pay.${value}`),
+    isSelected: choice === value,
+    onSelect: () => setChoice(value),
+  });
+
+  const footer = (
+    <Column grow>
+      <Button
+        icon="lock-closed"
+        label={chosenMinor ? t('pay.submit', { amount: formatMoney(chosenMinor) }) : t('pay.action')}
+        onPress={form.submitForm}
+      />
+      <Text variant="small" color="softText" align="center">
+        {t('pay.privacy')}
+      </Text>
+    </Column>
+  );
+  return (
+    <Sheet title={t('pay.title', { name: balance.child?.firstName ?? '' })} footer={footer} onClose={onClose}>
+      <PaymentNotice payment={lastPayment} />
+      <Column role="radiogroup" aria-label={t('amount')}>
+        {presetAmounts.deposit >= minimumMinor && presetAmounts.deposit < balanceMinor && (
+          <RadioCard {...bindChoice('deposit')} trailing={<Amount amountMinor={presetAmounts.deposit} />} />
+        )}
+        <RadioCard {...bindChoice('whole')} trailing={<Amount amountMinor={balanceMinor} />} />
+        {minimumMinor < balanceMinor && (
+          <RadioCard
+            {...bindChoice('other')}
+            description={t('pay.range', { minimum: formatMoney(minimumMinor), maximum: formatMoney(balanceMinor) })}
+          />
+        )}
+      </Column>
+      {choice === 'other' && (
+        <MoneyField autoFocus label={t('pay.amount')} onSubmit={form.submitForm} {...form.bindField('amountMinor')} />
+      )}
+    </Sheet>
+  );
+}
