@@ -6,7 +6,7 @@ import { groupRoutes } from './group-routes';
 import { roomRoutes } from './room-routes';
 import { ALLOCATION_KINDS, allocationsSchema, moveSchema } from './schemas';
 
-export const MAX_MOVES_PER_REQUEST = 5000;
+const MAX_MOVES_PER_REQUEST = 5000;
 
 export const allocationRoutes = {
   ...groupRoutes,
@@ -28,6 +28,15 @@ export const allocationRoutes = {
     input: z.object({ sessionId: idSchema }),
     references: { sessionId: 'session' },
     output: allocationsSchema,
+  },
+  printAllocations: {
+    method: 'GET',
+    path: '/allocations/pdf',
+    summary: 'A session’s room lists or group lists, as a PDF',
+    access: ['coordinator'],
+    input: z.object({ sessionId: idSchema, kind: z.enum(ALLOCATION_KINDS) }),
+    references: { sessionId: 'session' },
+    output: 'file',
   },
   moveCampers: {
     method: 'POST',

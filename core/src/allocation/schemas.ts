@@ -47,6 +47,9 @@ export const roomFieldsSchema = z.object({
   beds: createIntegerSchema(1, 500),
 });
 
+/** Several rooms that differ only in their number. */
+export const roomSeriesSchema = roomFieldsSchema.extend({ roomCount: createIntegerSchema(1, MAX_ROOMS_PER_BATCH) });
+
 export const roomSchema = z.object({
   id: z.string(),
   sessionId: z.string(),

@@ -1,6 +1,7 @@
 import { allocationRoutes } from '@bunkbell/core/allocation/routes';
 import { defineArea } from '../platform/area';
 import { moveCampers, setAllocation } from './move-campers';
+import { printAllocations } from './print-allocations';
 import { getAllocations, listGroups, listRooms } from './read-allocations';
 import { createGroup, deleteGroup, updateGroup } from './write-groups';
 import { copyRooms, createRoom, createRooms, deleteRoom, updateRoom } from './write-rooms';
@@ -20,6 +21,7 @@ export const allocationArea = defineArea({
     deleteRoom,
     setAllocation,
     getAllocations,
+    printAllocations,
     moveCampers,
   },
   resources: { group: { table: 'groups' }, room: { table: 'rooms' } },
