@@ -1,4 +1,5 @@
 import { emergencyRoutes } from '@bunkbell/core/emergency/routes';
+import { syncRoutes } from '@bunkbell/core/sync/routes';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createEmergencyCamp } from '../support/emergency-camp';
@@ -59,6 +60,14 @@ describe('starting', () => {
     await camp.startEmergency({ type: 'lockdown' });
     await camp.uploadRecords(camp.staff, { emergencies: [camp.buildStart({ type: 'evacuation' })] });
     expect(camp.listPushes(camp.coordinator).map(({ data }) => data.channelId)).toEqual(['silent', 'silent']);
+  });
+
+  test.each(['draft', 'closed'])('staff phones download a %s session while it has an emergency', async (status) => {
+    const camp = await createEmergencyCamp(server);
+    const { id: sessionId } = await camp.addSession({ status });
+    await camp.startEmergency({ sessionId });
+    expect((await camp.staff.call(syncRoutes.startSync, {})).sessionIds).toContain(sessionId);
+    expect((await camp.staff.call(syncRoutes.getChanges, { sessionId })).emergencies).toHaveLength(1);
   });
 
   test('a repeated start alerts once', async () => {

@@ -42,6 +42,13 @@ export function findAddTarget(rollCall: Emergency, all: readonly Emergency[]): E
   return targets.find((target) => target.type === rollCall.type) ?? targets[0];
 }
 
+/** Whether a pending roll call asks for something that `active` is not. A drill never replaces a real emergency. */
+export function canStartFrom(rollCall: Emergency, active: Emergency | undefined): boolean {
+  if (rollCall.endedAt) return false;
+  if (!active) return true;
+  return rollCall.isDrill === active.isDrill ? rollCall.type !== active.type : active.isDrill;
+}
+
 type StartDecision = { status: 'active' | 'ended' | 'pending' } | { status: 'joined'; joinedToId: string };
 
 /** What becomes of `start`, given all of its session's emergencies. `start.endedAt` is set if it was ended offline. */

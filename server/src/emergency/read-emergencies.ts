@@ -12,6 +12,11 @@ import { ForbiddenError } from '../platform/errors';
 
 export const EMERGENCY_COLUMNS = emergencySchema.keyof().options;
 
+/** SQL condition on `sessions`. Staff phones hold such a session whatever its status. */
+export const hasOpenEmergency = sql<boolean>`exists (
+  select from emergencies where session_id = sessions.id and emergencies.status in ('active', 'pending')
+)`;
+
 export function selectEmergencies(context: Context) {
   return context.db.selectFrom('emergencies').select(EMERGENCY_COLUMNS);
 }

@@ -1,16 +1,15 @@
 import { useDevicePorts } from '../../device/ports';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
-import { useNotificationPermission } from '../../services/emergency-notifications';
+import { useNotificationPermission, usePushPort } from '../../services/emergency-notifications';
 import type { Side } from '../../store/preferences-store';
 import { confirmAction, Notice } from '../common';
 
 /** Shows while notifications are off, and gives the reason for them before the system's own prompt. */
 export function NotificationNotice({ side = 'team' }: { side?: Side }) {
   const t = useStrings('emergency');
-  const { notifications, push } = useDevicePorts().alerts;
-  const canReceivePush = useProfile().capabilities.push && push !== null;
+  const { notifications } = useDevicePorts().alerts;
+  const canReceivePush = usePushPort() !== null;
   const { permission, requestPermission } = useNotificationPermission();
   const needsSettings = permission === 'denied';
   const canEnable = permission === 'undetermined' || (needsSettings && notifications.openSettings !== undefined);
