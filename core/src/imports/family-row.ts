@@ -77,7 +77,7 @@ export function checkChildRecord(record: ChildRecord, today: string): FamilyRow 
   const notes = [
     gender === undefined && `The gender ${quoteCell(genderText)} isn’t recognised, and is left blank`,
     phone && !parentPhone && `${quoteCell(phone)} isn’t a phone number, and is left blank`,
-    ...[...otherEmails].map((otherEmail) => `Another guardian, ${shortenCell(otherEmail)}, can be linked afterwards`),
+    otherEmails.size > 0 && `Other guardians can be linked afterwards: ${[...otherEmails].map(shortenCell).join(', ')}`,
   ];
   const isMessage = (message: string | false | undefined): message is string => Boolean(message);
   return {

@@ -21,7 +21,7 @@ const STEPS: Record<SetupStep, StepDefinition> = {
     icon: 'wallet',
     role: 'admin',
     needsSession: true,
-    openStep: (sessionId) => openScreen('SessionDetail', { sessionId }),
+    openStep: (sessionId) => openScreen('SessionFees', { sessionId }),
   },
   families: { icon: 'people', role: 'admin', openStep: () => openScreen('People') },
   open: {

@@ -67,8 +67,8 @@ export default {
     submit_other: 'Import {{count, number}} children',
   },
   result: {
-    titleStart: 'Invite the',
-    titleEnd: 'parents',
+    titleStart: 'Import',
+    titleEnd: 'finished',
     added: 'Added',
     unsent: 'Nobody has been emailed yet. Send the invites now, or later from People.',
     invite_one: 'Invite {{count, number}} parent',

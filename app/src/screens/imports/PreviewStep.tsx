@@ -52,6 +52,7 @@ export function PreviewStep({ draft: { file, preview }, onBack, onImport }: Prev
             {...OUTCOME_STYLES[outcome]}
             value={rowsByFilter[outcome].length.toLocaleString()}
             label={t(`outcomes.${outcome}`)}
+            onPress={() => setFilter(outcome)}
           />
         ))}
       </TileGrid>
