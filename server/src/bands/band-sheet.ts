@@ -1,5 +1,5 @@
 import type { Organisation } from '@bunkbell/core/accounts/schemas';
-import { chunk, truncate } from 'es-toolkit/compat';
+import { chunk } from 'es-toolkit';
 import type { Content } from 'pdfmake/interfaces';
 import { PDF_COLORS } from '../platform/pdf/content';
 
@@ -7,11 +7,12 @@ import { PDF_COLORS } from '../platform/pdf/content';
 export const SHEET_MARGIN = 18;
 const BAND_WIDTH = 559;
 const BAND_HEIGHT = 78;
-const TAB_WIDTH = 76;
+const TAB_WIDTH = 84;
+const GROUP_WIDTH = 150;
+const GAP = 16;
 const QR_SIZE = 58;
-const BAND_PADDING = (BAND_HEIGHT - QR_SIZE) / 2;
 const BANDS_PER_PAGE = 10;
-const MAX_LINE_LENGTH = 45;
+const MAX_TEXT_LENGTH = 45;
 
 export interface PrintedBand {
   qrText: string;
@@ -22,13 +23,17 @@ export interface PrintedBand {
 
 type Camp = Pick<Organisation, 'name' | 'contactPhone'>;
 
+function shortenText(text: string | null): string {
+  return [...(text ?? '')].slice(0, MAX_TEXT_LENGTH).join('');
+}
+
 function drawOutline(y: number, color: string): Content {
   const dashedLine = { lineWidth: 0.5, lineColor: PDF_COLORS.softText, dash: { length: 3 } };
   return {
     absolutePosition: { x: SHEET_MARGIN, y },
     canvas: [
       { type: 'rect', x: 0, y: 0, w: TAB_WIDTH, h: BAND_HEIGHT, color: PDF_COLORS.brandTint },
-      { type: 'rect', x: TAB_WIDTH + 16, y: 24, w: 150, h: 30, r: 15, color },
+      { type: 'rect', x: TAB_WIDTH + GAP, y: 40, w: GROUP_WIDTH, h: 8, r: 4, color },
       { type: 'rect', x: 0, y: 0, w: BAND_WIDTH, h: BAND_HEIGHT, ...dashedLine },
     ],
   };
@@ -36,24 +41,21 @@ function drawOutline(y: number, color: string): Content {
 
 /** The name is on the tab that the other end covers, so that a stranger cannot read it on the child's wrist. */
 function drawBand(band: PrintedBand, y: number, camp: Camp): Content[] {
-  const shortenText = (text: string | null) => truncate(text ?? '', { length: MAX_LINE_LENGTH });
-  const nameLines = [
-    { text: shortenText(band.childName), bold: true },
-    { text: shortenText(band.groupName), style: 'soft' },
-  ];
+  const titleStyle = { bold: true, fontSize: 12, color: PDF_COLORS.brand, marginTop: 12 };
   const campLines = [
-    { text: shortenText(camp.name), bold: true, fontSize: 12, color: PDF_COLORS.brand },
+    { text: shortenText(camp.name), ...titleStyle },
     { text: camp.contactPhone ? `If I’m lost, call ${camp.contactPhone}` : '' },
   ];
   return [
     drawOutline(y, band.groupColour ?? PDF_COLORS.amber),
     {
-      absolutePosition: { x: SHEET_MARGIN + 6, y: y + BAND_PADDING },
+      absolutePosition: { x: SHEET_MARGIN + 6, y: y + (BAND_HEIGHT - QR_SIZE) / 2 },
+      columnGap: GAP,
       columns: [
-        { width: TAB_WIDTH - 10, fontSize: 7, stack: nameLines },
-        { width: 190, text: '' },
-        { width: QR_SIZE + 18, qr: band.qrText, eccLevel: 'M', mode: 'alphanumeric', fit: QR_SIZE },
-        { width: 200, margin: [0, 14, 0, 0], stack: campLines },
+        { width: TAB_WIDTH - 6, text: shortenText(band.childName), bold: true, fontSize: 7.5 },
+        { width: GROUP_WIDTH, text: shortenText(band.groupName), alignment: 'right', ...titleStyle },
+        { width: QR_SIZE, qr: band.qrText, eccLevel: 'M', mode: 'alphanumeric', fit: QR_SIZE },
+        { width: 200, stack: campLines },
       ],
     },
   ];

@@ -12,7 +12,7 @@ import { drawBandSheets, SHEET_MARGIN, type PrintedBand } from './band-sheet';
 import { lockBands, saveBandChanges } from './save-bands';
 import { loadBandsRoster } from './sync';
 
-const MAX_PRINTED_BANDS = 2000;
+const MAX_PRINTED_BANDS = 1000;
 
 type PrintInput = HandlerInput<typeof bandsRoutes.printBands>;
 
@@ -20,7 +20,7 @@ function createPrintedBandId(): string {
   return PRINTED_BAND_ID_PREFIX + randomBytes(8).toString('hex').toUpperCase();
 }
 
-async function listChildren(context: ActorContext, { sessionId, groupId, childId }: PrintInput) {
+function listChildren(context: ActorContext, { sessionId, groupId, childId }: PrintInput) {
   let query = context.db
     .selectFrom('registrations')
     .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
@@ -32,9 +32,7 @@ async function listChildren(context: ActorContext, { sessionId, groupId, childId
     .where('registrations.status', 'in', ['accepted', 'checkedIn']);
   if (groupId) query = query.where('groups.id', '=', groupId);
   if (childId) query = query.where('children.id', '=', childId);
-  const children = await query.orderBy('groups.name').orderBy('children.searchName').execute();
-  if (children.length <= MAX_PRINTED_BANDS) return children;
-  throw new TooLargeError(`One PDF holds at most ${MAX_PRINTED_BANDS} bands. Print one group at a time.`);
+  return query.orderBy('groups.name').orderBy('children.searchName').execute();
 }
 
 /** Gives a printed band to each selected child who has none for this stay. */
@@ -52,6 +50,9 @@ async function issuePrintedBands(context: ActorContext, input: PrintInput): Prom
     .filter(({ id }) => !(input.skipsChildrenWithTags && findCurrentBand(id, 'tag')))
     .map((child) => ({ child, bandId: findCurrentBand(child.id, 'printed')?.id ?? createPrintedBandId() }));
   if (entries.length === 0) throw new RuleError('nothing_to_print', 'None of these children needs a printed band.');
+  if (entries.length > MAX_PRINTED_BANDS) {
+    throw new TooLargeError(`One PDF holds at most ${MAX_PRINTED_BANDS} bands. Print one group at a time.`);
+  }
 
   const change = { action: 'locked', at: getNow(context), byUserId: context.actor.userId } as const;
   await saveBandChanges(

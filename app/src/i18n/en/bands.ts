@@ -4,7 +4,7 @@ export default {
   subtitle: '{{count}} of {{total}} children have one',
   search: 'Search by name',
   age: 'Age {{age}}',
-  notArrived: 'Not arrived',
+  notArrived: 'Expected',
   noRoster: {
     title: 'The session hasn’t started',
     text: 'NFC bands can be written once the session has started. QR bands can be printed ahead.',
@@ -13,9 +13,9 @@ export default {
   status: {
     none: 'No band',
     locked: 'Locked',
-    unlocked: 'Written, not locked',
+    unlocked: 'Not locked',
     printed: 'Printed',
-    earlierStay: 'From an earlier stay',
+    earlierStay: 'Earlier stay',
   },
   card: {
     title: 'Band',
@@ -98,7 +98,7 @@ export default {
   print: {
     action: 'Print QR bands',
     one: 'Print a QR band',
-    text: 'Ten bands to an A4 page. Print at actual size on waterproof paper, and cut along the lines. Any phone’s camera can scan them.',
+    text: 'Ten bands to an A4 page. Print at actual size on waterproof paper, and cut along the lines. Staff scan them with the camera in Bunkbell.',
     group: 'Group',
     allGroups: 'All groups',
     skipsTags: 'Leave out children with an NFC band',

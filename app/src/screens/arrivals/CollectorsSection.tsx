@@ -3,6 +3,7 @@ import { releaseRestrictionSchema, type StayDetail } from '@bunkbell/core/arriva
 import { useState } from 'react';
 import { FormSheet } from '../../components/accounts/FormSheet';
 import { Avatar, CardList, joinDetails, ListRow, Section, TextField } from '../../components/common';
+import { CallButton } from '../../components/rollcall/CallButton';
 import { useForm } from '../../hooks/useForm';
 import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
@@ -42,6 +43,7 @@ export function CollectorsSection({ stay }: { stay: StayDetail }) {
             leading={<Avatar name={name} />}
             title={name}
             subtitle={joinDetails(relationship ?? t('guardian'), phone)}
+            controls={<CallButton person={{ name, phone }} />}
           />
         ))}
         {(isCoordinator || hasRestriction) && (

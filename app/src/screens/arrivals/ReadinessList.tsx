@@ -32,6 +32,7 @@ function ReadinessRow({ value, missingText, missingTone = 'warning', onAdd, ...r
 
 export function ReadinessList({ stay }: { stay: StayDetail }) {
   const t = useStrings('arrivals');
+  const isMedic = useHasRole('medic');
   const isCoordinator = useHasRole('coordinator');
   const childId = stay.child.id;
 
@@ -50,7 +51,7 @@ export function ReadinessList({ stay }: { stay: StayDetail }) {
           value={stay.isMedicalComplete ? t('stay.medicalComplete') : null}
           missingText={t('stay.medicalMissing')}
           missingTone="danger"
-          onAdd={false}
+          onAdd={isMedic && (() => openScreen('MedicalEdit', { childId }))}
         />
         <ReadinessRow icon="people" title={t('stay.group')} value={stay.groupName} {...allocationProps} />
         <ReadinessRow icon="bed" title={t('stay.room')} value={stay.roomName} {...allocationProps} />

@@ -24,7 +24,7 @@ export function useBandQueue(roster: Roster) {
 
   function describeChild({ age, groupId, status }: RosterChild): string {
     const groupName = getRosterIndex(roster).groupsById.get(groupId ?? '')?.name;
-    return joinDetails(t('age', { age }), groupName, status === 'accepted' && t('notArrived'));
+    return joinDetails(status === 'accepted' ? t('notArrived') : t('age', { age }), groupName);
   }
 
   return {
