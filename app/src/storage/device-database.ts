@@ -1,6 +1,13 @@
 import { Mutex } from 'es-toolkit/promise';
 import { DEVICE_MIGRATIONS } from './migrations';
 
+// A write-ahead log needs one disk flush per commit. In the browser it works only with exclusive locking.
+const CONNECTION_PRAGMAS = `
+  pragma locking_mode = exclusive;
+  pragma journal_mode = wal;
+  pragma synchronous = full;
+  pragma secure_delete = on;`;
+
 type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database that the app uses. */
@@ -16,6 +23,8 @@ export interface DeviceDatabase {
     work: (driver: SqlDriver) => Promise<Result>,
     afterCommit?: (result: Result) => void,
   ): Promise<Result>;
+  /** Empties the write-ahead log, which still holds copies of deleted rows. */
+  truncateLog(): Promise<void>;
 }
 
 async function applyMigrations(driver: SqlDriver): Promise<void> {
@@ -45,9 +54,12 @@ export async function createDeviceDatabase(driver: SqlDriver): Promise<DeviceDat
         mutex.release();
       }
     },
+    async truncateLog() {
+      await mutex.acquire();
+      await driver.execAsync('pragma wal_checkpoint(truncate)').finally(() => mutex.release());
+    },
   };
-  // Overwrites deleted rows, so that a sign-out leaves no child's details in the file.
-  await driver.execAsync('pragma secure_delete = on');
+  await driver.execAsync(CONNECTION_PRAGMAS);
   await database.runInTransaction(applyMigrations);
   return database;
 }

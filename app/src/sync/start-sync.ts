@@ -74,4 +74,5 @@ export async function clearDownloads(): Promise<void> {
   const unsubscribe = useTabLockStore.subscribe(({ takeOver }) => takeOver?.());
   const database = await openDeviceDatabase().finally(unsubscribe);
   await database.runInTransaction(deleteDownloads);
+  await database.truncateLog();
 }

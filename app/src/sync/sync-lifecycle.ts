@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { delay } from 'es-toolkit/promise';
 import { t } from 'i18next';
 import { UserFacingError } from '../api/api-error';
-import { resetCampStore, useCampStore } from '../store/camp-store';
+import { resetCampStore, useCampStore, useTabLockStore } from '../store/camp-store';
 import { useSignInStore, type SignIn } from '../store/sign-in-store';
 
 /** Set while the database may hold downloads, so that a parent's device never has to open it to find out. */
 const HAS_DOWNLOADS_KEY = 'bunkbell.hasDownloads';
+const LOAD_TIMEOUT_MS = 5000;
+const LOAD_POLL_INTERVAL_MS = 50;
 
 let abortController: AbortController | undefined;
 let pendingClear: Promise<unknown> = Promise.resolve();
@@ -35,6 +38,14 @@ export function restartSync(): void {
     stopSync();
     useCampStore.setState({ status: 'failed', error: new UserFacingError(t('sync:storageFailed')) });
   });
+}
+
+/** Just after a cold start this waits for the outbox to be read, unless another tab has it. */
+export async function countOutboxRecords(): Promise<number> {
+  const isLoading = () => abortController?.signal.aborted === false && useCampStore.getState().status === 'loading';
+  const deadlineMs = Date.now() + LOAD_TIMEOUT_MS;
+  while (isLoading() && !useTabLockStore.getState().takeOver && Date.now() < deadlineMs) await delay(LOAD_POLL_INTERVAL_MS);
+  return useCampStore.getState().outbox.length;
 }
 
 async function clearDownloadsIfPresent(): Promise<void> {

@@ -5,10 +5,11 @@ import type { ActorContext } from '../platform/context';
 export type MarkRefusalCode = 'unknown_roll_call' | 'unknown_child' | 'wrong_state';
 
 export interface MarkRow extends RollMark {
-  /** `stored` and `withdrawn` rows existed before the statement, for a child and roll call that it touched. */
-  outcome: 'inserted' | 'stored' | 'withdrawn' | MarkRefusalCode;
+  /** A `stored` row existed before the statement, for a child and roll call that it touched. */
+  outcome: 'inserted' | 'stored' | MarkRefusalCode;
   /** Set on `inserted` rows only. */
   emergencyId: string | null;
+  isWithdrawn: boolean;
 }
 
 // `offset 0` keeps each lateral subquery an index lookup, also when the plan was cached while the table was small.
@@ -33,18 +34,20 @@ const INSERT_MARKS = /* sql */ `
     from checked where refusal is null order by id
     on conflict do nothing
     returning id
+  ),
+  marks as (
+    select id, session_id as "sessionId", "rollCallId", "childId", state, at, $3::uuid as "byUserId", "deviceId",
+           coalesce(refusal, 'inserted') as outcome, emergency_id as "emergencyId"
+    from checked where refusal is not null or id in (select id from inserted)
+    union all
+    select id, session_id, roll_call_id, child_id, state, at, by_user_id, device_id, 'stored', null
+    from (select distinct "rollCallId", "childId" from checked where session_id is not null) as touched,
+    lateral (select * from roll_marks where roll_call_id = "rollCallId" and child_id = "childId" offset 0) as stored
   )
-  select id, session_id as "sessionId", "rollCallId", "childId", state, at, $3::uuid as "byUserId", "deviceId",
-         coalesce(refusal, 'inserted') as outcome, emergency_id as "emergencyId"
-  from checked where refusal is not null or id in (select id from inserted)
-  union all
-  select id, session_id, roll_call_id, child_id, state, at, by_user_id, device_id,
-         case when state = 'safe' and exists (
-           select from mark_withdrawals where child_id = stored.child_id and stored.id = any(mark_ids)
-         ) then 'withdrawn' else 'stored' end,
-         null
-  from (select distinct "rollCallId", "childId" from checked where session_id is not null) as touched,
-  lateral (select * from roll_marks where roll_call_id = "rollCallId" and child_id = "childId" offset 0) as stored`;
+  select *, state = 'safe' and exists (
+    select from mark_withdrawals where child_id = "childId" and marks.id = any(mark_ids)
+  ) as "isWithdrawn"
+  from marks`;
 
 /** Checks the marks, inserts the valid ones and reads their competitors, in one round trip. */
 export async function insertMarks(

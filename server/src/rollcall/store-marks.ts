@@ -19,7 +19,7 @@ const REFUSAL_MESSAGES = {
   duplicate_id: 'A different mark has already been saved in this one’s place.',
 };
 
-function toMark({ outcome, emergencyId, ...mark }: MarkRow): RollMark {
+function toMark({ outcome, emergencyId, isWithdrawn, ...mark }: MarkRow): RollMark {
   return mark;
 }
 
@@ -44,7 +44,7 @@ function listRefusals(refusedRecords: MarkRecords, refusedRows: MarkRow[]): Refu
 }
 
 function selectWinners(rows: MarkRow[]): MarkRow[] {
-  const withdrawnIds = new Set(rows.filter(({ outcome }) => outcome === 'withdrawn').map(({ id }) => id));
+  const withdrawnIds = new Set(rows.filter(({ isWithdrawn }) => isWithdrawn).map(({ id }) => id));
   const rowsByRollCall = Object.values(groupBy(rows, (row) => row.rollCallId));
   return rowsByRollCall.flatMap((rollCallRows) => [...getWinningMarks(rollCallRows, withdrawnIds).values()]);
 }
@@ -56,14 +56,14 @@ function publishMarks(context: ActorContext, insertedRows: MarkRow[]): void {
     const recipients = { orgId: context.actor.orgId, channel: `emergency:${emergencyId}` };
     publishEvent(context, recipients, { type: 'mark.safe', emergencyId, marks: rows.map(toMark) });
   }
-  publishFacts(context, { rollMarks: otherRows.map(toMark) });
+  publishFacts(context, { rollMarks: otherRows });
 }
 
 export async function storeMarks(context: ActorContext, records: MarkRecords): Promise<StoreResult> {
   const rows = await insertAndReadMarks(context, records);
   const [refusedRows, acceptedRows] = partition(rows, ({ outcome }) => outcome in REFUSAL_MESSAGES);
   const storedRows = uniqBy(acceptedRows, ({ id }) => id);
-  const insertedRows = storedRows.filter(({ outcome }) => outcome === 'inserted');
+  const insertedRows = storedRows.filter(({ outcome, isWithdrawn }) => outcome === 'inserted' && !isWithdrawn);
   publishMarks(context, insertedRows);
 
   const winners = new Set(selectWinners(storedRows));

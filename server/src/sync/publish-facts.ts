@@ -16,7 +16,10 @@ export function publishFacts(context: ActorContext, factSet: Partial<FactSet>): 
   const kindNames = FACT_KIND_NAMES.filter((name) => factSet[name]?.length);
   if (kindNames.some((name) => (factSet[name]?.length ?? 0) > MAX_FACTS_PER_EVENT)) return requestPull(context);
   for (const name of kindNames) {
-    const recipients = { orgId: context.actor.orgId, channel: SYNC_CHANNEL, roles: FACT_KINDS[name].access };
-    publishEvent(context, recipients, { type: 'facts.stored', [name]: factSet[name] });
+    const { access, schema } = FACT_KINDS[name];
+    // As in a response, parsing drops every field that the contract does not name.
+    const facts = factSet[name]?.map((fact) => schema.parse(fact));
+    const recipients = { orgId: context.actor.orgId, channel: SYNC_CHANNEL, roles: access };
+    publishEvent(context, recipients, { type: 'facts.stored', [name]: facts });
   }
 }

@@ -5,11 +5,12 @@ async function startOttersRollCall(page) {
   const newRollCallButton = getButton(page, 'Start a new roll call');
   await page.getByRole('radio').first().waitFor();
   if (await newRollCallButton.isVisible()) await newRollCallButton.click();
-  await page.getByText('0 of 10 marked').waitFor();
+  await page.getByText('0 of 10 marked', { exact: true }).waitFor();
   const states = ['Present', 'Present', null, 'Absent', 'Excused', null, 'Present', 'Present', 'Present', 'Present'];
   for (const [index, state] of states.entries()) {
     if (state) await page.getByRole('radio', { name: state }).nth(index).dispatchEvent('click');
   }
+  await page.getByText('8 of 10 marked').waitFor();
 }
 
 export default [

@@ -2,14 +2,13 @@ import { ALL_ROLES, STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { t } from 'i18next';
 import { confirmAction } from '../../components/common/ConfirmDialog';
 import { SyncRuntime } from '../../components/sync/SyncRuntime';
-import { useCampStore } from '../../store/camp-store';
-import { clearCampData } from '../../sync/sync-lifecycle';
+import { clearCampData, countOutboxRecords } from '../../sync/sync-lifecycle';
 import type { AppArea } from '../area';
 
 export type SyncParamList = { UnsentRecords: undefined };
 
 async function confirmSignOut(): Promise<boolean> {
-  const count = useCampStore.getState().outbox.length;
+  const count = await countOutboxRecords();
   if (count === 0) return true;
   return confirmAction({
     title: t('sync:signOut.title', { count }),

@@ -3,6 +3,7 @@ import { getFullName } from '@bunkbell/core/registration/child';
 import type { Roster, RosterChild } from '@bunkbell/core/sync/roster';
 import { getRosterIndex } from '@bunkbell/core/sync/roster-index';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { useBandScanner } from '../../components/bands/useBandScanner';
 import { Column, ListRow, ListScreen, Pill, SearchField, Segmented } from '../../components/common';
 import { AllergyFlag } from '../../components/medical/AllergyFlag';
 import { ChildAvatar } from '../../components/registration/ChildAvatar';
@@ -65,6 +66,7 @@ function ChildList({ roster }: { roster: Roster }) {
   const [searchQuery, setSearchQuery] = useState('');
   const deferredQuery = useDeferredValue(searchQuery);
   const latestMarks = useLatestMarks(roster.session.id);
+  const scanner = useBandScanner({ onScan: (child) => openScreen('ChildCard', { childId: child.id }) });
 
   const childrenByFilter = useMemo(() => groupChildrenByFilter(roster, user.id), [roster, user.id]);
   const children = useMemo(
@@ -89,6 +91,7 @@ function ChildList({ roster }: { roster: Roster }) {
       <ListScreen
         title={t('children.title')}
         subtitle={t('children.subtitle', { session: roster.session.name, count: checkedInCount })}
+        actions={[scanner.action]}
         banner={<SyncBanner />}
         items={children}
         getKey={({ id }) => id}
@@ -105,6 +108,7 @@ function ChildList({ roster }: { roster: Roster }) {
         <SearchField label={t('children.search')} value={searchQuery} onChange={setSearchQuery} />
         {filterOptions.length > 1 && <Segmented options={filterOptions} value={filter} onChange={setFilter} />}
       </ListScreen>
+      {scanner.sheet}
     </>
   );
 }

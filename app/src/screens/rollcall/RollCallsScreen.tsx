@@ -4,8 +4,8 @@ import { isWithinLifetime } from '@bunkbell/core/rollcall/schedule';
 import { tallyRollCall, type MarkedRollCall, type RollCallTally } from '@bunkbell/core/rollcall/tally';
 import type { Roster } from '@bunkbell/core/sync/roster';
 import { getRosterIndex } from '@bunkbell/core/sync/roster-index';
-import { joinDetails, ListRow, ListScreen, Pill, Row, Text } from '../../components/common';
-import { describeCounts, getGroupName, getStaffName } from '../../components/rollcall/describe-roll-call';
+import { ListRow, ListScreen, Pill, Row, Text } from '../../components/common';
+import { describeCounts, getGroupName } from '../../components/rollcall/describe-roll-call';
 import { GroupDot } from '../../components/rollcall/GroupDot';
 import { RosterGate } from '../../components/rollcall/RosterGate';
 import { useSessionDate } from '../../components/rollcall/useSessionDate';
@@ -41,7 +41,7 @@ function RollCallRow({ roster, rollCall, now }: { roster: Roster; rollCall: Mark
         </Row>
       }
       title={getGroupName(roster, rollCall.groupId)}
-      subtitle={joinDetails(describeCounts(tally), getStaffName(roster, rollCall.startedBy))}
+      subtitle={describeCounts(tally)}
       trailing={<OutcomePill tally={tally} isCurrent={isCurrent} />}
       onPress={() => openScreen('RollCall', { rollCallId: rollCall.id })}
     />

@@ -17,6 +17,7 @@ import { useNow } from '../../services/sync';
 import { useIsWide } from '../../theme/theme';
 import type { DayView } from './today/day-view';
 import { DayStats } from './today/DayStats';
+import { DeskLinks } from './today/DeskLinks';
 import { OutingsSection, OwnShiftsSection, TeamShiftsSection } from './today/PlanSections';
 import { RollCallSection } from './today/RollCallSection';
 
@@ -61,6 +62,7 @@ function SessionDay({ roster }: { roster: Roster }) {
         <Column grow={isWide}>
           <OwnShiftsSection {...day} />
           {isCoordinator && <TeamShiftsSection {...day} />}
+          <DeskLinks roster={roster} />
         </Column>
       </Columns>
     </Screen>

@@ -5,6 +5,7 @@ import type { RollMark } from '@bunkbell/core/rollcall/schemas';
 import type { Roster, RosterChild } from '@bunkbell/core/sync/roster';
 import { getRosterIndex } from '@bunkbell/core/sync/roster-index';
 import { upperFirst } from 'es-toolkit/string';
+import { BandCard } from '../../../components/bands/BandCard';
 import {
   CardList,
   Column,
@@ -25,6 +26,7 @@ import { SyncBanner } from '../../../components/sync/SyncBanner';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useHasRole } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
+import { openScreen } from '../../../navigation/navigate';
 import { useNow } from '../../../services/sync';
 import { ContactSections } from './ContactSections';
 import { useChildMarks } from './useChildMarks';
@@ -122,7 +124,7 @@ export function ChildCard({ roster, child }: ChildCardProps) {
   const { formatInstant } = useFormatters();
   const isMedic = useHasRole('medic');
   const marks = useChildMarks(roster.session.id, child.id);
-  const { status } = child;
+  const { status, registrationId } = child;
   const describeMark = (mark: RollMark) =>
     joinDetails(upperFirst(formatInstant(mark.at)), getStaffName(roster, mark.byUserId));
   const statusLabel = status === 'checkedIn' ? t('common:registrationStatus.checkedIn') : t(`awayStatus.${status}`);
@@ -157,6 +159,24 @@ export function ChildCard({ roster, child }: ChildCardProps) {
           </CardList>
         </Section>
       )}
+      <BandCard childId={child.id} />
+      <CardList>
+        {isMedic && (
+          <ListRow
+            icon="medkit"
+            tone="good"
+            title={t('card.medicalRecord')}
+            onPress={() => openScreen('MedicalRecord', { childId: child.id })}
+          />
+        )}
+        <ListRow
+          icon="home"
+          tone="info"
+          title={t('card.stay')}
+          subtitle={t('card.stayText')}
+          onPress={() => openScreen('Stay', { registrationId })}
+        />
+      </CardList>
     </Screen>
   );
 }

@@ -6,9 +6,10 @@ import { useCampStore } from '../../../store/camp-store';
 import type { CampState } from '../../../sync/camp-state';
 
 function listChildMarks(camp: CampState, sessionId: string, childId: string): RollMark[] {
+  const withdrawnIds = new Set(camp.facts.markWithdrawals.flatMap(({ markIds }) => markIds));
   const winningMarks = [...camp.marksByRollCallId.values()].flatMap((marks) => {
     const childMarks = marks.filter((mark) => mark.childId === childId && mark.sessionId === sessionId);
-    return getWinningMarks(childMarks).get(childId) ?? [];
+    return getWinningMarks(childMarks, withdrawnIds).get(childId) ?? [];
   });
   // Nobody observed an unaccounted mark: an emergency gives one to every child.
   const observedMarks = winningMarks.filter(({ state }) => state !== 'unaccounted');

@@ -7,7 +7,6 @@ import type { Roster, RosterChild } from '@bunkbell/core/sync/roster';
 import { useCallback, useState } from 'react';
 import {
   Button,
-  Column,
   joinDetails,
   ListScreen,
   SearchField,
@@ -26,6 +25,7 @@ import { useNow } from '../../../services/sync';
 import { FinishSheet } from './FinishSheet';
 import { MarkRow } from './MarkRow';
 import { NewRollCallButton } from './NewRollCallButton';
+import { RollCallScanButton } from './RollCallScanButton';
 import { TallyHero } from './TallyHero';
 
 interface RollCallListProps {
@@ -97,7 +97,7 @@ export function RollCallList(props: RollCallListProps) {
   const isAllMarked = tally.counts.unmarked === 0;
   const markingButtons = (
     <>
-      <Column grow></Column>
+      <RollCallScanButton roster={roster} rollCall={rollCall} />
       <Button
         variant={isAllMarked ? 'good' : 'outline'}
         label={t('finish.label')}

@@ -9,11 +9,13 @@ import { openGroupRollCall } from '../../../components/rollcall/open-roll-call';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormatters } from '../../../hooks/useFormatters';
 import type { ColorName } from '../../../theme/colors';
+import { useIsWide } from '../../../theme/theme';
 import { SPACING } from '../../../theme/tokens';
 import { useTruncatedList } from './useTruncatedList';
 
 const INITIAL_TILE_COUNT = 8;
-const MIN_TILE_WIDTH = 140;
+// Both give two tiles a row.
+const MIN_TILE_WIDTH = { phone: 140, wide: 200 };
 
 function describeStatus(
   { tally, dueSlot, overdueSlot }: GroupStatus,
@@ -62,11 +64,12 @@ function RollCallTile({ sessionId, status }: { sessionId: string; status: GroupS
 }
 
 export function RollCallTiles({ roster, statuses }: { roster: Roster; statuses: GroupStatus[] }) {
+  const isWide = useIsWide();
   const { visibleItems, expandButton } = useTruncatedList(statuses, INITIAL_TILE_COUNT);
   if (statuses.length === 0) return <Notice text={t('rollcall:today.nobodyCheckedIn')} />;
   return (
     <>
-      <TileGrid minTileWidth={MIN_TILE_WIDTH}>
+      <TileGrid minTileWidth={isWide ? MIN_TILE_WIDTH.wide : MIN_TILE_WIDTH.phone}>
         {visibleItems.map((status) => (
           <RollCallTile key={String(status.group?.id)} sessionId={roster.session.id} status={status} />
         ))}

@@ -26,6 +26,17 @@ begin
   return null;
 end $$;
 
+-- A medic's roster lists the doses that its children were given in other sessions.
+create function record_roster_change_of_dose() returns trigger language plpgsql as $$
+begin
+  insert into roster_changes (scope_id, role)
+  select session_id, 'medic' from registrations where child_id = new.child_id and session_id <> new.session_id;
+  return null;
+end $$;
+
+create trigger record_roster_change after insert on dose_records
+for each row execute function record_roster_change_of_dose();
+
 -- The condition keeps the trigger out of a registration rush.
 create trigger record_roster_addition after insert on registrations
 for each row when (new.status not in ('submitted', 'waitlisted')) execute function record_roster_change_by_session();

@@ -1,0 +1,35 @@
+import type { Roster } from '@bunkbell/core/sync/roster';
+import { CardList, ListRow, Section } from '../../../components/common';
+import { useStrings } from '../../../i18n/useStrings';
+import { openScreen } from '../../../navigation/navigate';
+
+export function DeskLinks({ roster }: { roster: Roster }) {
+  const t = useStrings('rollcall');
+  const expectedCount = roster.children.filter(({ status }) => status === 'accepted').length;
+  return (
+    <Section title={t('desk.title')}>
+      <CardList>
+        <ListRow
+          icon="log-in"
+          tone="good"
+          title={t('desk.arrivals')}
+          subtitle={t('desk.expected', { count: expectedCount })}
+          onPress={() => openScreen('Arrivals')}
+        />
+        <ListRow
+          icon="home"
+          tone="info"
+          title={t('desk.goingHome')}
+          subtitle={t('desk.goingHomeText')}
+          onPress={() => openScreen('GoingHome')}
+        />
+        <ListRow
+          icon="watch"
+          title={t('desk.bands')}
+          subtitle={t('desk.bandsText')}
+          onPress={() => openScreen('BandWriter')}
+        />
+      </CardList>
+    </Section>
+  );
+}
