@@ -56,7 +56,7 @@ export const DEMO_CHILDREN = {
     ['Will Hughes', 'male', 12, 'Gareth Hughes'],
     ['Yasmin Wells', 'female', 10, 'Nadia Wells'],
     ['Zac Young', 'male', 10, 'Kirsty Young'],
-    ['Erin Zielinski', 'female', 9, 'Marek Zielinski'],
+    ['Erin Zielinski', 'female', 9, 'Marek Zielinski', { medical: null }],
   ],
   open: [
     ['Theo Okafor', 'male', 9, 'Amara Okafor', { medical: null }],

@@ -1,3 +1,6 @@
+import { minBy } from 'es-toolkit/array';
+import type { BalanceFacts } from '../billing/balance-state';
+import type { Session } from '../sessions/schemas';
 import { listPendingConsents } from './consents';
 import type { Child, FamilyRegistration } from './schemas';
 
@@ -17,14 +20,44 @@ export function hasPendingConsents(registration: FamilyRegistration): boolean {
   return isCurrentRegistration(registration) && pendingConsents.length > 0;
 }
 
-export type FamilyTask = 'register' | 'medical' | 'consents' | 'contacts' | 'pay';
+export function isPayable({ balanceMinor, hasPendingPayment }: BalanceFacts): boolean {
+  return balanceMinor > 0 && !hasPendingPayment;
+}
+
+/** False for a cancelled registration with nothing left to settle, where "Paid" would mislead. */
+export function hasBalanceToShow({ status, balanceMinor, hasPendingPayment }: BalanceFacts): boolean {
+  return status !== 'cancelled' || balanceMinor !== 0 || hasPendingPayment;
+}
+
+/** The stay with the family's next journey: a homecoming if the child is at camp, and otherwise an arrival. */
+export function findNextStay(registrations: FamilyRegistration[]): FamilyRegistration | undefined {
+  const stays = registrations
+    .filter(isCurrentRegistration)
+    .filter(({ status }) => status === 'accepted' || status === 'checkedIn');
+  return minBy(stays, ({ status, session }) =>
+    Date.parse(status === 'checkedIn' ? session.endDate : session.startDate),
+  );
+}
+
+/** The open sessions that `child` is not registered for. A new child can take any open session. */
+export function listAvailableSessions(sessions: Session[], child: Child | undefined): Session[] {
+  const liveRegistrations = child?.registrations.filter(({ status }) => status !== 'cancelled') ?? [];
+  return sessions.filter(
+    ({ id, status }) => status === 'open' && !liveRegistrations.some(({ sessionId }) => sessionId === id),
+  );
+}
+
+export type FamilyTask =
+  { kind: 'register' | 'medical' | 'contacts' } | { kind: 'consents' | 'pay'; registrationId: string };
 
 /** The most urgent thing that the guardians have to do for `child`. Safety comes before money. */
-export function getNextTask(child: Child): FamilyTask | null {
-  const isOwing = child.registrations.some((entry) => entry.balanceMinor > 0 && !entry.hasPendingPayment);
-  if (!child.registrations.some(isCurrentRegistration)) return isOwing ? 'pay' : 'register';
-  if (!child.isMedicalComplete) return 'medical';
-  if (child.registrations.some(hasPendingConsents)) return 'consents';
-  if (child.emergencyContacts.length === 0) return 'contacts';
-  return isOwing ? 'pay' : null;
+export function getNextTask({ registrations, isMedicalComplete, emergencyContacts }: Child): FamilyTask | null {
+  const isRegistered = registrations.some(isCurrentRegistration);
+  const unconsented = registrations.find(hasPendingConsents);
+  const unpaid = registrations.find(isPayable);
+  if (isRegistered && !isMedicalComplete) return { kind: 'medical' };
+  if (unconsented) return { kind: 'consents', registrationId: unconsented.id };
+  if (isRegistered && emergencyContacts.length === 0) return { kind: 'contacts' };
+  if (unpaid) return { kind: 'pay', registrationId: unpaid.id };
+  return isRegistered ? null : { kind: 'register' };
 }

@@ -10,10 +10,9 @@ export const MAX_COLLECTORS = 10;
 export const childDetailsSchema = z.object({
   firstName: createTextSchema(100, 'Enter a first name'),
   lastName: createTextSchema(100, 'Enter a last name'),
-  dob: dateSchema,
+  dob: dateSchema.refine((dob) => Date.parse(dob) <= Date.now(), 'This date is in the future'),
   gender: z.enum(GENDERS, 'Choose one of the options'),
 });
-export type ChildDetails = z.output<typeof childDetailsSchema>;
 
 const contactInputSchema = z.object({
   name: createTextSchema(200, 'Enter a name'),

@@ -54,6 +54,7 @@ export const childSchema = z.object({
   dob: z.string(),
   gender: z.enum(GENDERS).nullable(),
   photoId: z.string().nullable(),
+  bandId: z.string().nullable(),
   emergencyContacts: z.array(contactSchema),
   collectors: z.array(collectorSchema),
   guardians: z.array(z.object({ id: z.string(), name: z.string() })),

@@ -94,15 +94,8 @@ async function recordChange(context: ActorContext, stored: MedicalProfile, answe
   }
 }
 
-/** Saves in the caller's transaction. With `isNewChild`, for a child created in that transaction, it is one statement. */
-export async function saveMedicalProfile(
-  context: ActorContext,
-  childId: string,
-  input: MedicalInput,
-  { isNewChild = false } = {},
-): Promise<void> {
-  if (isNewChild) return void (await buildProfileInsert(context, childId, input).execute());
-
+/** Saves in the caller's transaction. */
+export async function saveMedicalProfile(context: ActorContext, childId: string, input: MedicalInput): Promise<void> {
   await lockChildren(context, [childId]);
   const stored = await loadProfile(context, childId);
   const answers = applyInput(stored.updatedAt ? stored : INITIAL_ANSWERS, input);

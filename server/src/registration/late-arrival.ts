@@ -1,5 +1,5 @@
 import type { PageInput } from '@bunkbell/core/common/paging';
-import { childDetailsSchema, type LateArrival } from '@bunkbell/core/registration/inputs';
+import type { LateArrival } from '@bunkbell/core/registration/inputs';
 import type { Registration } from '@bunkbell/core/registration/schemas';
 import { countAvailablePlaces } from '@bunkbell/core/sessions/schemas';
 import { isGuardianOf } from '../platform/access/resources';
@@ -9,7 +9,7 @@ import { fetchPage } from '../platform/database/queries';
 import { BadInputError, RuleError } from '../platform/errors';
 import { createRegistration } from './create-registration';
 import { registerOnce } from './register-once';
-import { insertChild } from './write-children';
+import { buildNewChild } from './write-children';
 
 export function listParentChildren(context: Context, { id, ...page }: PageInput & { id: string }) {
   const query = context.db
@@ -39,9 +39,7 @@ export async function registerLateArrival(outerContext: ActorContext, arrival: L
     if (session.status !== 'open' && session.status !== 'running') {
       throw new RuleError('session_not_open', `${session.name} is neither open nor running.`);
     }
-    const child =
-      knownChild ??
-      (await insertChild(context, parentId, { ...childDetailsSchema.parse(arrival.child), emergencyContacts }));
+    const child = knownChild ?? buildNewChild(context, parentId, { ...arrival.child, emergencyContacts });
     const status = countAvailablePlaces(session) > 0 ? 'accepted' : 'waitlisted';
     const registration = await createRegistration(context, { id, child, session, status, consents: [] });
     await recordAudit(context, { action: 'registration.created', subjectId: registration.id, details: { status } });

@@ -2,6 +2,7 @@ import type { Page, PageInput } from '@bunkbell/core/common/paging';
 import type { Child, FamilyRegistration } from '@bunkbell/core/registration/schemas';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { CHILD_BAND_ID } from '../bands/band-conditions';
 import { isGuardianOf } from '../platform/access/resources';
 import type { ActorContext, Context } from '../platform/context';
 import { fetchPage } from '../platform/database/queries';
@@ -15,6 +16,7 @@ function selectChildren(context: Context) {
     .selectAll('children')
     .select((builder) => [
       sql<boolean>`medical_profiles.is_complete is true`.as('isMedicalComplete'),
+      CHILD_BAND_ID.as('bandId'),
       jsonArrayFrom(
         builder
           .selectFrom('guardians')

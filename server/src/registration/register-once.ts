@@ -4,34 +4,25 @@ import type { Child, Registration } from '@bunkbell/core/registration/schemas';
 import type { Session } from '@bunkbell/core/sessions/schemas';
 import { sql } from 'kysely';
 import pg from 'pg';
-import { isGuardianOf } from '../platform/access/resources';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { selectSessions } from '../sessions/read-sessions';
 import { selectRegistrations } from './read-registrations';
 
 type FamilyTarget = RegistrationTarget & { parentId: string };
-export type KnownChild = Pick<Child, 'id' | 'firstName' | 'lastName'>;
+export type KnownChild = Pick<Child, 'id' | 'firstName' | 'lastName' | 'dob'>;
 type SaveRegistration = (context: ActorContext, session: Session, knownChild?: KnownChild) => Promise<Registration>;
 
-/**
- * The key-share lock admits other registrations, but holds back edits to the session's status and capacity.
- * The advisory lock serialises one family's requests, so that each sees the children of the one before.
- */
-function lockSessionAndFamily(context: Context, { sessionId, parentId }: FamilyTarget): Promise<Session> {
+/** The key-share lock admits other families' registrations, but holds back edits to the session. */
+function lockSessionAndFamily(context: Context, { sessionId, parentId }: FamilyTarget) {
   return selectSessions(context)
-    .select(sql`pg_advisory_xact_lock(hashtextextended(${parentId}, 0))`.as('familyLock'))
+    .select(sql<KnownChild[]>`lock_family(${parentId})`.as('familyChildren'))
     .where('id', '=', sessionId)
     .forKeyShare()
     .executeTakeFirstOrThrow(() => new ForbiddenError());
 }
 
-async function findKnownChild(context: Context, { parentId, childId, child }: FamilyTarget) {
-  const familyChildren = await context.db
-    .selectFrom('children')
-    .select(['id', 'firstName', 'lastName', 'dob'])
-    .where(isGuardianOf(parentId, 'id'))
-    .execute();
+function findKnownChild(familyChildren: KnownChild[], { childId, child }: FamilyTarget): KnownChild | undefined {
   if (!childId) return familyChildren.find((candidate) => child && isSameChild(candidate, child));
   const knownChild = familyChildren.find((candidate) => candidate.id === childId);
   if (!knownChild) throw new ForbiddenError();
@@ -65,8 +56,8 @@ export async function registerOnce(
 ): Promise<Registration> {
   try {
     return await runInTransaction(outerContext, async (context) => {
-      const session = await lockSessionAndFamily(context, target);
-      const knownChild = await findKnownChild(context, target);
+      const { familyChildren, ...session } = await lockSessionAndFamily(context, target);
+      const knownChild = findKnownChild(familyChildren, target);
       const firstResult = knownChild && (await findFirstResult(context, target, knownChild));
       return firstResult ?? saveRegistration(context, session, knownChild);
     });

@@ -1,27 +1,31 @@
-import { childDetailsSchema, type Submission } from '@bunkbell/core/registration/inputs';
+import type { Submission } from '@bunkbell/core/registration/inputs';
 import type { Registration } from '@bunkbell/core/registration/schemas';
 import { countAvailablePlaces } from '@bunkbell/core/sessions/schemas';
 import { priceRegistration } from '../billing/charges';
-import { saveMedicalProfile } from '../medical/save-profile';
+import { buildProfileInsert, saveMedicalProfile } from '../medical/save-profile';
 import type { ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { createConsentRecords } from './consents';
 import { createRegistration } from './create-registration';
 import { registerOnce, type KnownChild } from './register-once';
-import { insertChild, saveChildChanges } from './write-children';
+import { buildNewChild, saveChildChanges, type NewChild } from './write-children';
 
-async function saveChild(context: ActorContext, submission: Submission, knownChild?: KnownChild): Promise<KnownChild> {
-  const { child, emergencyContacts, collectors } = submission;
-  if (!knownChild) {
-    const details = childDetailsSchema.parse(child);
-    return insertChild(context, context.actor.userId, { ...details, emergencyContacts, collectors });
-  }
+function buildSubmittedChild(context: ActorContext, submission: Submission): NewChild {
+  const { child, emergencyContacts, collectors, medical } = submission;
+  const newChild = buildNewChild(context, context.actor.userId, { ...child, emergencyContacts, collectors });
+  if (medical) newChild.inserts.push(buildProfileInsert(context, newChild.id, medical));
+  return newChild;
+}
+
+async function updateKnownChild(context: ActorContext, knownChild: KnownChild, submission: Submission) {
+  const { child, emergencyContacts, collectors, medical } = submission;
   await saveChildChanges(context, knownChild, { ...child, emergencyContacts, collectors });
+  if (medical) await saveMedicalProfile(context, knownChild.id, medical);
   return { ...knownChild, ...child };
 }
 
 export function submitRegistration(outerContext: ActorContext, submission: Submission): Promise<Registration> {
-  const { id, medical, extraIds } = submission;
+  const { id, extraIds } = submission;
   const target = { ...submission, parentId: outerContext.actor.userId };
   return registerOnce(outerContext, target, async (context, session, knownChild) => {
     if (session.status !== 'open') {
@@ -30,8 +34,9 @@ export function submitRegistration(outerContext: ActorContext, submission: Submi
     }
     const consents = createConsentRecords(context, session.consents, submission);
     const pricing = priceRegistration(session, extraIds);
-    const child = await saveChild(context, submission, knownChild);
-    if (medical) await saveMedicalProfile(context, child.id, medical, { isNewChild: !knownChild });
+    const child = knownChild
+      ? await updateKnownChild(context, knownChild, submission)
+      : buildSubmittedChild(context, submission);
     const status = countAvailablePlaces(session) > 0 ? 'submitted' : 'waitlisted';
     return createRegistration(context, { id, child, session, status, consents, pricing });
   });

@@ -1,23 +1,21 @@
 import { foldSearchText } from '@bunkbell/core/common/search';
 import { getFullName } from '@bunkbell/core/registration/child';
 import type { childRoutes } from '@bunkbell/core/registration/child-routes';
-import type { ChildDetails } from '@bunkbell/core/registration/inputs';
+import { childDetailsSchema } from '@bunkbell/core/registration/inputs';
 import type { Child } from '@bunkbell/core/registration/schemas';
+import { sql, type OperationNodeSource } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
-import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
-import { BadInputError, ForbiddenError } from '../platform/errors';
+import { getNow, runInTransaction, type ActorContext } from '../platform/context';
+import { ForbiddenError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
 import { getChild } from './read-children';
 
 type ChildUpdate = HandlerInput<typeof childRoutes.updateChild>;
 type ChildChanges = Omit<ChildUpdate, 'id'>;
 
-function toChildColumns(context: ActorContext, { emergencyContacts, collectors, ...details }: ChildChanges) {
-  if (details.dob && details.dob > getToday(context)) {
-    throw new BadInputError('The date of birth can’t be in the future.');
-  }
+function toChildColumns({ emergencyContacts, collectors, ...details }: ChildChanges) {
   const identifiedCollectors = collectors?.map((collector) => ({ ...collector, id: collector.id ?? randomUUID() }));
   return {
     ...details,
@@ -26,29 +24,26 @@ function toChildColumns(context: ActorContext, { emergencyContacts, collectors, 
   };
 }
 
-/** Inserts a child with `parentId` as the first guardian. */
-export async function insertChild(
-  context: ActorContext,
-  parentId: string,
-  fields: ChildDetails & ChildChanges,
-): Promise<ChildDetails & { id: string }> {
-  const childId = randomUUID();
-  await context.db
-    .with('child', (db) =>
-      db.insertInto('children').values({
-        ...fields,
-        ...toChildColumns(context, fields),
-        id: childId,
-        orgId: context.actor.orgId,
-        parentId,
-        searchName: foldSearchText(getFullName(fields)),
-        createdAt: getNow(context),
-      }),
-    )
-    .insertInto('guardians')
-    .values({ childId, userId: parentId })
-    .execute();
-  return { ...fields, id: childId };
+/** A child who is not stored yet. `createRegistration` runs `inserts` within its own statement. */
+export interface NewChild {
+  id: string;
+  firstName: string;
+  parentId: string;
+  inserts: OperationNodeSource[];
+}
+
+export function buildNewChild(context: ActorContext, parentId: string, fields: ChildChanges): NewChild {
+  const id = randomUUID();
+  const { firstName, lastName, dob, gender } = childDetailsSchema.parse(fields);
+  const { emergencyContacts = '[]', collectors = '[]' } = toChildColumns(fields);
+  const searchName = foldSearchText(getFullName({ firstName, lastName }));
+  const childInsert = sql`
+    insert into children
+      (id, org_id, parent_id, first_name, last_name, search_name, dob, gender, emergency_contacts, collectors, created_at)
+    values (${id}, ${context.actor.orgId}, ${parentId}, ${firstName}, ${lastName}, ${searchName}, ${dob}, ${gender},
+      ${emergencyContacts}, ${collectors}, ${getNow(context)})`;
+  const guardianInsert = sql`insert into guardians (child_id, user_id) values (${id}, ${parentId})`;
+  return { id, firstName, parentId, inserts: [childInsert, guardianInsert] };
 }
 
 export async function saveChildChanges(
@@ -58,7 +53,7 @@ export async function saveChildChanges(
 ): Promise<void> {
   await context.db
     .updateTable('children')
-    .set({ ...toChildColumns(context, changes), searchName: foldSearchText(getFullName({ ...child, ...changes })) })
+    .set({ ...toChildColumns(changes), searchName: foldSearchText(getFullName({ ...child, ...changes })) })
     .where('id', '=', child.id)
     .execute();
 }
