@@ -97,7 +97,7 @@ describe('adjustments and manual payments', () => {
     expect(JSON.stringify(await Promise.all(['lineItems', 'payments', 'auditEntries'].map(readRows)))).not.toContain(
       'Theo',
     );
-    expect(await camp.getBalance()).toMatchObject({ child: null, balanceMinor: -100 });
+    expect(await camp.getBalance()).toMatchObject({ child: null, parentName: 'Pat Parent', balanceMinor: -100 });
   });
 });
 

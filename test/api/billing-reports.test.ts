@@ -58,6 +58,21 @@ describe('totals and lists', () => {
     expect((await camp.getBalance()).overdueMinor).toBe(30_000);
   });
 
+  test('once the fee is paid, the due date is that of a later extra', async () => {
+    const camp = await createBilledCamp(server, 30_000);
+    await camp.createPayment(30_000);
+    server.clock.advanceTime((DAYS_UNTIL_DUE - 3) * DAY_MS);
+
+    await camp.admin.call(createAdjustment, {
+      registrationId: camp.registrationId,
+      kind: 'extra',
+      amountMinor: 500,
+      reason: 'Hat',
+    });
+
+    expect((await camp.getBalance()).dueDate).toBe(camp.getDate(14));
+  });
+
   test('an extra added after the due date is not overdue at once', async () => {
     const camp = await createBilledCamp(server, 30_000);
     server.clock.advanceTime((DAYS_UNTIL_DUE + 5) * DAY_MS);

@@ -19,7 +19,7 @@ export const balanceSummarySchema = z.object({
   paidMinor: z.number(),
   balanceMinor: z.number(),
   overdueMinor: z.number(),
-  /** The date that was missed if anything is overdue, and otherwise the next one. */
+  /** The due date of the earliest charge that is not paid in full. */
   dueDate: z.string().nullable(),
   hasPendingPayment: z.boolean(),
   remindedOn: z.string().nullable(),

@@ -95,5 +95,8 @@ export default async function seedPayments(camp: DemoCamp): Promise<void> {
     camp.setTime(dayOffset, '18:20');
     await run();
   }
+  camp.setTime(-13, '09:00');
+  const { items } = await admin.call(billingRoutes.listBalances, { filter: 'overdue' });
+  await admin.call(billingRoutes.sendReminders, { registrationIds: items.map((item) => item.registrationId) });
   await seedStuckPayment(camp);
 }

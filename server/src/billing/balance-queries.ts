@@ -5,18 +5,24 @@ import { buildHasPendingPaymentSql } from './charges';
 
 type LineTotals = Pick<BalanceSummary, 'chargedMinor' | 'paidMinor' | 'balanceMinor' | 'overdueMinor' | 'dueDate'>;
 
-/** Registrations, each joined to the `totals` of its lines as of `today`. Payments clear the oldest charges first. */
+/** Payments clear the earliest charges first, so this is the first date whose later charges do not cover the balance. */
+const EARLIEST_UNPAID_DUE_DATE = sql`(
+  select min(due_date) from (
+    select due_date, sum(sum(amount_minor)) over (order by due_date desc) - sum(amount_minor) as later_minor
+    from line_items where registration_id = registrations.id and kind in ('fee', 'extra') group by due_date
+  ) as instalments where later_minor < balance_minor
+)`;
+
+/** Registrations, each joined to the `totals` of its lines as of `today`. */
 export function joinLineTotals(context: Context, today: string | Expression<string>) {
   const totals = sql<LineTotals>`(
     select balance_minor, paid_minor, balance_minor + paid_minor as charged_minor,
-      greatest(0, balance_minor - upcoming_minor) as overdue_minor,
-      case when balance_minor > upcoming_minor then missed_date when balance_minor > 0 then next_date end as due_date
+      greatest(0, balance_minor - upcoming_minor) as overdue_minor, ${EARLIEST_UNPAID_DUE_DATE} as due_date
     from (
       select coalesce(sum(amount_minor), 0) as balance_minor,
         coalesce(-sum(amount_minor) filter (where kind in ('payment', 'refund')), 0) as paid_minor,
-        coalesce(sum(amount_minor) filter (where kind in ('fee', 'extra') and (due_date < ${today}) is not true), 0) as upcoming_minor,
-        max(due_date) filter (where due_date < ${today}) as missed_date,
-        min(due_date) filter (where due_date >= ${today}) as next_date
+        coalesce(sum(amount_minor) filter (where kind in ('fee', 'extra') and (due_date < ${today}) is not true), 0)
+          as upcoming_minor
       from line_items where registration_id = registrations.id
     ) as sums
   )`;
@@ -37,7 +43,8 @@ export function selectBalanceSummaries(context: Context, today: string | Express
         from children where id = registrations.child_id
       )`.as('child'),
       sql<string | null>`(
-        select users.name from children join users on users.id = parent_id where children.id = registrations.child_id
+        select name from users
+        where id = coalesce((select parent_id from children where id = registrations.child_id), former_parent_id)
       )`.as('parentName'),
       sql<string | null>`(select max(sent_on) from payment_reminders where registration_id = registrations.id)`.as(
         'remindedOn',

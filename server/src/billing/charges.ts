@@ -33,8 +33,7 @@ async function loadPricings(context: Context, registrationIds: string[]): Promis
 }
 
 async function insertCharges(context: Context, registrationId: string, pricing: Pricing): Promise<void> {
-  // The statement itself drops the sibling discount where it does not apply, which saves a round trip
-  // while the session's row is locked.
+  // The statement itself drops the sibling discount where it does not apply, which saves a round trip.
   const { lines } = createQuote(pricing, true);
   if (lines.length === 0) return;
   const childId = sql.ref('charged.childId');

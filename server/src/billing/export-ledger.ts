@@ -23,7 +23,7 @@ export async function exportLedger(
     .innerJoin('registrations', 'registrations.id', 'lineItems.registrationId')
     .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
     .leftJoin('children', 'children.id', 'registrations.childId')
-    .leftJoin('users as parents', 'parents.id', 'children.parentId')
+    .leftJoin('users as parents', (join) => join.on('parents.id', '=', sql`coalesce(parent_id, former_parent_id)`))
     .select([
       'sessions.name as sessionName',
       'parents.name as parentName',

@@ -1,7 +1,6 @@
 import type { Payment } from '@bunkbell/core/billing/payments';
 import { sql, type SqlBool } from 'kysely';
 import { setTimeout as sleep } from 'node:timers/promises';
-import pLimit from 'p-limit';
 import { getNow, type Context } from '../platform/context';
 import { callProvider, raceWithTimeout, type ProviderCall } from './provider-calls';
 import { settlePayment } from './settle-payment';
@@ -13,8 +12,9 @@ const SUBMISSION_TIMEOUT_MS = 600_000;
 const REFRESH_WAIT_MS = 2000;
 const STATUS_TIMEOUT_MS = 10_000;
 const SAVE_RETRY_DELAYS_MS = [200, 1000, 3000, 10_000, 30_000, 60_000, 300_000, 900_000];
-const POLL_CONCURRENCY = 10;
-const POLL_BATCH_SIZE = 50;
+const POLL_BATCH_SIZE = 10;
+/** Ends a sweep before the next one starts, so that a slow provider cannot occupy every job worker. */
+const SWEEP_TIME_LIMIT_MS = 40_000;
 
 /** Retries through a database outage, because a payment without its reference can only be settled by an admin. */
 async function saveProviderRef(context: Context, id: string, fields: Pick<Payment, 'providerRef' | 'checkoutUrl'>) {
@@ -64,27 +64,39 @@ export async function refreshPendingPayment(context: Context, column: 'id' | 're
   if (payment) await raceWithTimeout(pollPayment(context, payment), REFRESH_WAIT_MS);
 }
 
-/** Polls pending payments, and for 30 days those that an admin resolved as failed, in case they were captured after all. */
-export async function pollPayments(context: Context): Promise<void> {
-  const now = sql<string>`${getNow(context)}::timestamptz`;
+/** The next payments to poll: pending ones, and for 30 days those that an admin resolved as failed. */
+function claimPaymentsToPoll(context: Context, sweepStartedAt: string) {
+  const now = sql<string>`${sweepStartedAt}::timestamptz`;
   const dueIds = context.db
     .selectFrom('payments')
     .select('id')
     .where('providerRef', 'is not', null)
     .where(
       sql<SqlBool>`(
-      status = 'pending'
-      or (status = 'failed' and resolved_by_id is not null and settled_at > ${now} - interval '30 days')
-    ) and (polled_at is null or polled_at < ${now} - interval '15 minutes' or created_at > ${now} - interval '1 hour')`,
+        status = 'pending'
+        or (status = 'failed' and resolved_by_id is not null and settled_at > ${now} - interval '30 days')
+      ) and (
+        polled_at is null
+        or polled_at < ${now} - interval '15 minutes'
+        or (polled_at < ${now} and created_at > ${now} - interval '1 hour')
+      )`,
     )
     .orderBy('polledAt', (order) => order.nullsFirst())
     .limit(POLL_BATCH_SIZE);
-  const payments = await context.db
+  return context.db
     .updateTable('payments')
     .set({ polledAt: now })
     .where('id', 'in', dueIds)
     .returning(['id', 'providerRef'])
     .execute();
-  const limitConcurrency = pLimit(POLL_CONCURRENCY);
-  await Promise.all(payments.map((payment) => limitConcurrency(() => pollPayment(context, payment))));
+}
+
+export async function pollPayments(context: Context): Promise<void> {
+  const startedAt = getNow(context);
+  const deadline = performance.now() + SWEEP_TIME_LIMIT_MS;
+  while (performance.now() < deadline) {
+    const payments = await claimPaymentsToPoll(context, startedAt);
+    if (payments.length === 0) return;
+    await Promise.all(payments.map((payment) => pollPayment(context, payment)));
+  }
 }

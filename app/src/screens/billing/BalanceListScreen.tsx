@@ -42,7 +42,7 @@ function useBalanceColumns(): TableColumn<BalanceSummary>[] {
     { title: t('balances.columns.due'), renderCell: ({ dueDate }) => dueDate && formatDate(dueDate, 'short') },
     {
       title: t('balances.columns.reminded'),
-      renderCell: ({ remindedOn }) => remindedOn && formatDate(remindedOn, 'short'),
+      renderCell: ({ remindedOn }) => (remindedOn ? formatDate(remindedOn, 'short') : t('reminders.never')),
     },
     { title: t('balances.columns.paid'), alignsRight: true, renderCell: (item) => formatMoney(item.paidMinor) },
     { title: t('title'), flex: 2, alignsRight: true, renderCell: (item) => <BalancePill balance={item} /> },

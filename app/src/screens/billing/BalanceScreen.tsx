@@ -6,7 +6,6 @@ import { useStatementAction } from '../../components/billing/useStatementAction'
 import { CardList, DetailRow, EmptyState, joinDetails, PendingScreen, Screen } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStrings } from '../../i18n/useStrings';
-import { openScreenPath } from '../../navigation/linking';
 import { openScreen } from '../../navigation/navigate';
 import { useFamilyBalance } from '../../services/billing';
 import { ItemisedBalance } from './ItemisedBalance';
@@ -45,7 +44,7 @@ export default function BalanceScreen() {
   const { items, owedMinor, overdueMinor, dueDate } = query.data;
   const [firstItem] = items;
   if (!firstItem) {
-    const action = { label: t('family.empty.action'), onPress: () => openScreenPath('/register') };
+    const action = { label: t('family.empty.action'), onPress: () => openScreen('RegisterChild') };
     return (
       <Screen title={t('title')}>
         <EmptyState icon="wallet" title={t('family.empty.title')} text={t('family.empty.text')} action={action} />

@@ -1,9 +1,12 @@
+import type { Balance } from '@bunkbell/core/billing/balances';
+import { getUnpaidDeposit } from '@bunkbell/core/billing/payment-rules';
 import { BalanceHero } from '../../components/billing/BalanceHero';
 import { BalanceLines } from '../../components/billing/BalanceLines';
 import { PaymentNotice } from '../../components/billing/PaymentNotice';
 import { useStatementAction } from '../../components/billing/useStatementAction';
-import { Button, Card, joinDetails, PendingScreen, Screen, Section, Text } from '../../components/common';
+import { Button, Card, joinDetails, Notice, PendingScreen, Screen, Section, Text } from '../../components/common';
 import { openCheckout } from '../../device/checkout';
+import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { useBalance, usePaymentInstructions } from '../../services/billing';
@@ -21,6 +24,14 @@ function PaymentInstructions({ canPayOnline }: { canPayOnline: boolean }) {
       </Card>
     </Section>
   );
+}
+
+function DepositNotice({ balance }: { balance: Balance }) {
+  const t = useStrings('billing');
+  const { formatMoney } = useFormatters();
+  const depositMinor = getUnpaidDeposit(balance);
+  if (depositMinor === 0 || balance.status !== 'accepted' || balance.overdueMinor > 0) return null;
+  return <Notice tone="warning" icon="time" text={t('pay.depositDue', { amount: formatMoney(depositMinor) })} />;
 }
 
 /** A parent's view of one registration: every line, and the way to pay. */
@@ -59,6 +70,7 @@ export function ItemisedBalance({ registrationId }: { registrationId: string }) 
     >
       <PaymentNotice payment={pendingPayment} />
       {needsPayment && !isSheetOpen && failedPayment?.kind === 'payment' && <PaymentNotice payment={failedPayment} />}
+      {needsPayment && <DepositNotice balance={balance} />}
       {needsPayment && !canPayOnline && <PaymentInstructions canPayOnline={false} />}
       <BalanceLines balance={balance} />
       {needsPayment && canPayOnline && <PaymentInstructions canPayOnline />}

@@ -6,13 +6,15 @@ import { useState } from 'react';
 import { Amount } from '../../components/billing/Amount';
 import { MoneyField, useAmountText } from '../../components/billing/MoneyField';
 import { PaymentNotice } from '../../components/billing/PaymentNotice';
-import { Button, Column, RadioCard, Sheet, Text } from '../../components/common';
+import { Button, Column, FieldError, RadioCard, Sheet, Text } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 
 type AmountChoice = 'deposit' | 'whole' | 'other';
+
+const INITIAL_VALUES = { choice: 'whole' as AmountChoice, amountMinor: '' };
 
 interface PaymentSheetProps {
   balance: Balance;
@@ -25,13 +27,12 @@ export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) 
   const { formatMoney } = useFormatters();
   const { currency } = useProfile().organisation;
   const { parseAmountField } = useAmountText();
-  const [choice, setChoice] = useState<AmountChoice>('whole');
   const [lastPayment, setLastPayment] = useState<Payment | null>(null);
 
   const { balanceMinor } = balance;
   const minimumMinor = getMinimumPayment(balanceMinor, currency);
   const presetAmounts = { deposit: getUnpaidDeposit(balance), whole: balanceMinor };
-  const getChosenAmount = (typedText: string) =>
+  const getChosenAmount = ({ choice, amountMinor: typedText }: typeof INITIAL_VALUES) =>
     choice === 'other' ? parseAmountField(typedText) : presetAmounts[choice];
 
   const form = useForm({
@@ -39,18 +40,19 @@ export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) 
       const message = getPaymentAmountError(amountMinor, balanceMinor, currency);
       if (message) refinement.addIssue({ code: 'custom', path: ['amountMinor'], message });
     }),
-    initialValues: { amountMinor: '' },
-    toInput: (values) => ({ amountMinor: getChosenAmount(values.amountMinor) }),
+    initialValues: INITIAL_VALUES,
+    toInput: (values) => ({ amountMinor: getChosenAmount(values) }),
     onSubmit: async ({ amountMinor }) => {
       setLastPayment(null);
       setLastPayment(await onSubmit(amountMinor));
     },
   });
-  const chosenMinor = getChosenAmount(form.values.amountMinor);
+  const { choice } = form.values;
+  const chosenMinor = getChosenAmount(form.values);
   const bindChoice = (value: AmountChoice) => ({
     label: t(`pay.${value}`),
     isSelected: choice === value,
-    onSelect: () => setChoice(value),
+    onSelect: () => form.bindField('choice').onChange(value),
   });
 
   const footer = (
@@ -80,8 +82,10 @@ export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) 
           />
         )}
       </Column>
-      {choice === 'other' && (
+      {choice === 'other' ? (
         <MoneyField autoFocus label={t('pay.amount')} onSubmit={form.submitForm} {...form.bindField('amountMinor')} />
+      ) : (
+        <FieldError message={form.bindField('amountMinor').error} />
       )}
     </Sheet>
   );

@@ -62,6 +62,7 @@ create table line_items (
   created_at timestamptz not null default now()
 );
 create index on line_items (registration_id);
+create index on line_items (due_date) where due_date is not null;
 create unique index line_items_one_per_payment on line_items (payment_id) where payment_id is not null and purpose is null;
 
 create function reject_line_item_change() returns trigger language plpgsql as $$
@@ -72,16 +73,21 @@ end $$;
 create trigger reject_line_item_change before delete or update of registration_id, kind, amount_minor on line_items
 for each row execute function reject_line_item_change();
 
--- Money records outlive a deleted child, and free text may name the child.
-create function erase_billing_notes() returns trigger language plpgsql as $$
+-- Money records outlive a deleted child. They keep whose money it is, and lose the free text that may name the child.
+alter table registrations add column former_parent_id uuid references users;
+
+create function detach_billing_records() returns trigger language plpgsql as $$
+declare
+  registration_ids uuid[] := array(select id from registrations where child_id = old.id);
 begin
-  update line_items set reason = null where registration_id = new.id and reason is not null;
-  update payments set note = null, resolution_note = null where registration_id = new.id;
-  return null;
+  update registrations set former_parent_id = old.parent_id where id = any(registration_ids);
+  update line_items set reason = null where registration_id = any(registration_ids) and reason is not null;
+  update payments set note = null, resolution_note = null where registration_id = any(registration_ids);
+  return old;
 end $$;
 
-create trigger erase_billing_notes after update of child_id on registrations
-for each row when (new.child_id is null) execute function erase_billing_notes();
+create trigger detach_billing_records before delete on children
+for each row execute function detach_billing_records();
 
 create table payment_reminders (
   registration_id uuid not null references registrations,
