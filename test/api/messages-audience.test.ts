@@ -93,6 +93,15 @@ test('a family that joins a session later has its earlier messages, unread', asy
   expect(await camp.parent.call(getUnreadCount, {})).toEqual({ unreadCount: 1 });
 });
 
+test('a family that joins later counts once among the recipients', async () => {
+  await camp.addChild({ session });
+  const { id } = await sendToAudience(sessionAudience);
+
+  await camp.addChildren(2, { session, parent: await camp.addUser(['parent']) });
+
+  expect(await camp.coordinator.call(messagesRoutes.getDelivery, { id })).toMatchObject({ recipientCount: 2 });
+});
+
 test('a child who passes through a group leaves no access to its earlier messages', async () => {
   const group = await camp.addGroup(session);
   const message = await sendToAudience({ kind: 'group', id: group.id });

@@ -22,8 +22,9 @@ const OPEN_SESSION_ROOMS: Record<string, string[]> = {
   'Rowan 1': ['Nell Archer', 'Wren Ellis', 'Rosa Díaz'],
 };
 const OPEN_SESSION_GROUPS = [
-  ['Omar Said', 'Jack Wu', 'Luca Bruno', 'Nell Archer'],
-  ['Ana Silva', 'Cleo Baptiste', 'Priti Shah', 'Max Vogel'],
+  ['Omar Said', 'Jack Wu', 'Luca Bruno', 'Nell Archer', 'Wren Ellis'],
+  ['Ana Silva', 'Cleo Baptiste', 'Priti Shah', 'Max Vogel', 'Robin Archer'],
+  ['Rosa Díaz', 'Sid Brooks'],
 ];
 
 function listLodgeRooms(lodgeName: string, roomCount: number, beds: number) {

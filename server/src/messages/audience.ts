@@ -39,10 +39,11 @@ async function findAudienceTarget(context: ActorContext, { kind, id = null }: Au
     case 'group':
       return context.db
         .selectFrom('groups')
-        .select(['name', 'id as groupId', 'sessionId'])
-        .where('id', '=', id)
-        .where('orgId', '=', orgId)
-        .where('deletedAt', 'is', null)
+        .innerJoin('sessions', 'sessions.id', 'groups.sessionId')
+        .select([sql<string>`groups.name || ' · ' || sessions.name`.as('name'), 'groups.id as groupId', 'sessionId'])
+        .where('groups.id', '=', id)
+        .where('groups.orgId', '=', orgId)
+        .where('groups.deletedAt', 'is', null)
         .executeTakeFirst();
   }
 }

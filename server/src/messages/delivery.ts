@@ -14,21 +14,35 @@ const RECIPIENT_CONDITIONS = {
   mailError: sql<SqlBool>`mails.error is not null`,
 };
 
+/** Counts the same parents as the view `message_readers`, but resolves each audience once, not once per message. */
 export async function listDeliveries(context: Context, messageIds: string[]) {
   const { rows } = await sql<Delivery & { messageId: string }>`
-    with reader_counts as materialized (
-      select message_id, count(*) as recipient_count, count(read_at) as read_count
-      from message_readers where message_id = any(${messageIds}) group by message_id
+    with audiences as materialized (
+      select
+        array_agg(messages.id) as message_ids,
+        array(select user_id from list_audience_guardians(session_id, group_id, includes_waitlist)) as guardian_ids
+      from messages join threads on threads.id = messages.thread_id
+      where messages.id = any(${messageIds}) and messages.status = 'sent' and threads.session_id is not null
+      group by session_id, group_id, includes_waitlist
     )
     select
       messages.id as message_id,
       messages.reminded_at,
-      coalesce(recipient_count, 0) as recipient_count,
-      coalesce(read_count, 0) as read_count,
+      recipients.read_count,
+      recipients.stored_count + (
+        select count(*) from (
+          select unnest(guardian_ids) except select user_id from message_recipients where message_id = messages.id
+        ) as later_guardians
+        where guardian_ids is not null
+      ) as recipient_count,
       (
         select count(*) from mails where reference = ${MAIL_REFERENCE_PREFIX} || messages.id and error is not null
       ) as mail_error_count
-    from messages left join reader_counts on reader_counts.message_id = messages.id
+    from messages
+    left join audiences on messages.id = any(audiences.message_ids)
+    cross join lateral (
+      select count(*) as stored_count, count(read_at) as read_count from message_recipients where message_id = messages.id
+    ) as recipients
     where messages.id = any(${messageIds})`.execute(context.db);
   return rows;
 }

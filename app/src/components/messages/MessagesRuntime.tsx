@@ -7,5 +7,11 @@ import { refreshQueries } from '../../services/query-client';
 export default function MessagesRuntime() {
   useEffect(() => subscribeToChannel(MESSAGES_CHANNEL), []);
   useEffect(() => addServerEventListener('message.new', () => void refreshQueries()), []);
+  // Catches a message that was sent between the first fetch and the subscription.
+  useEffect(() => {
+    return addServerEventListener('subscribed', ({ channel }) => {
+      if (channel === MESSAGES_CHANNEL) void refreshQueries();
+    });
+  }, []);
   return null;
 }

@@ -2,6 +2,12 @@ import type { Audience, Message } from '@bunkbell/core/messages/schemas';
 import { t } from 'i18next';
 
 const EXCERPT_LENGTH = 240;
+const MAX_TITLE_LENGTH = 40;
+
+/** A screen's header would truncate a long subject, so the screen shows it above the text instead. */
+export function hasLongSubject({ subject }: Pick<Message, 'subject'>): boolean {
+  return subject.length > MAX_TITLE_LENGTH;
+}
 
 export function describeAudience({
   audience,

@@ -95,7 +95,6 @@ export default {
     read: 'Read {{count, number}}',
     mailError: 'Email failed {{count, number}}',
     readAt: 'Read {{time}}',
-    call: 'Call {{name}}',
     invitePending: 'Invite not accepted',
     mailOff: 'Email copies off',
     mailFailed: 'Email refused',

@@ -6,16 +6,18 @@ import { xor } from 'es-toolkit/array';
 import { useCallback, useMemo, useState } from 'react';
 import { joinCamperNames } from '../../components/allocation/describe-allocation';
 import { OfficeSessionGate, type OfficeSessionProps } from '../../components/allocation/OfficeSessionGate';
-import { EmptyState, IconButton, joinDetails, QueryView, Row, SearchField, Segmented } from '../../components/common';
+import { EmptyState, IconButton, QueryView, Row, SearchField, Segmented, Sheet } from '../../components/common';
 import { ScreenFrame } from '../../components/common/ScreenFrame';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
 import { downloadFile } from '../../services/files';
+import { useIsWide } from '../../theme/theme';
 import { listSectionRows, listSections, type BoardSection } from './board-rows';
 import { SelectionFooter, UndoFooter } from './BoardFooters';
 import { BoardList } from './BoardList';
-import { MoveSheet } from './MoveSheet';
+import { MoveTargets } from './MoveTargets';
 import { SuggestionSheet } from './SuggestionSheet';
+import { TargetsPanel } from './TargetsPanel';
 import { useAllocationBoard } from './useAllocationBoard';
 
 function openTargetsScreen(kind: AllocationKind): void {
@@ -39,6 +41,7 @@ function EmptyBoard({ kind, hasTargets }: { kind: AllocationKind; hasTargets: bo
 
 function SessionAllocations({ session, sessionSelect }: OfficeSessionProps) {
   const t = useStrings('allocation');
+  const isWide = useIsWide();
   const board = useAllocationBoard(session.id);
   const allocations = board.data;
   const [kind, setKind] = useState<AllocationKind>('room');
@@ -55,6 +58,7 @@ function SessionAllocations({ session, sessionSelect }: OfficeSessionProps) {
     [sections, kind, search],
   );
   const campers = allocations?.campers ?? [];
+  const unallocatedCount = sections[0]?.members.length ?? 0;
   const selectedCampers = campers.filter((camper) => selectedIds.includes(camper.registrationId));
 
   function submitMoves(moves: Move[], description: string): void {
@@ -86,27 +90,30 @@ function SessionAllocations({ session, sessionSelect }: OfficeSessionProps) {
     );
   }
 
-  const footer =
-    selectedCampers.length > 0 ? (
-      <SelectionFooter
-        kind={kind}
-        campers={selectedCampers}
-        onClear={() => setSelectedIds([])}
-        onMove={() => setOpenSheet('move')}
-        onSwap={swapCampers}
-      />
-    ) : (
-      <UndoFooter lastChange={board.lastChange} onUndo={board.undoLastChange} />
-    );
+  const hasSelection = selectedCampers.length > 0;
+  const moveTitle = t('board.moveTitle', { count: selectedCampers.length, name: selectedCampers[0]?.firstName ?? '' });
+  const targetsProps = { kind, sections, campers: selectedCampers, onMove: moveCampers, onSwap: swapCampers };
+  const sidePanel = isWide && hasTargets && (
+    <TargetsPanel title={hasSelection ? moveTitle : t('board.overview')} {...targetsProps} />
+  );
+  const footer = hasSelection ? (
+    <SelectionFooter
+      kind={kind}
+      campers={selectedCampers}
+      onClear={() => setSelectedIds([])}
+      onMove={() => setOpenSheet('move')}
+      onSwap={swapCampers}
+    />
+  ) : (
+    <UndoFooter lastChange={board.lastChange} onUndo={board.undoLastChange} />
+  );
 
   return (
     <>
       <ScreenFrame
+        fullWidth
         title={t('title')}
-        subtitle={joinDetails(
-          session.name,
-          campers.length > 0 && t(`${kind}.unallocatedCount`, { count: sections[0]?.members.length ?? 0 }),
-        )}
+        subtitle={campers.length > 0 ? t(`${kind}.unallocatedCount`, { count: unallocatedCount }) : session.name}
         actions={[
           hasTargets && { icon: 'print-outline', label: t('board.print'), onPress: printLists },
           hasTargets && {
@@ -120,6 +127,7 @@ function SessionAllocations({ session, sessionSelect }: OfficeSessionProps) {
         renderContent={(layout) => (
           <BoardList
             layout={layout}
+            sidePanel={sidePanel}
             rows={hasTargets ? rows : []}
             selectedIds={selectedIds}
             onToggle={toggleSelection}
@@ -145,14 +153,9 @@ function SessionAllocations({ session, sessionSelect }: OfficeSessionProps) {
         )}
       />
       {openSheet === 'move' && (
-        <MoveSheet
-          kind={kind}
-          campers={selectedCampers}
-          sections={sections}
-          onMove={moveCampers}
-          onSwap={swapCampers}
-          onClose={closeSheet}
-        />
+        <Sheet title={moveTitle} onClose={closeSheet}>
+          <MoveTargets {...targetsProps} />
+        </Sheet>
       )}
       {openSheet === 'suggest' && allocations && (
         <SuggestionSheet kind={kind} allocations={allocations} onApply={submitMoves} onClose={closeSheet} />

@@ -6,7 +6,7 @@ import ReorderableList, { type ReorderableListReorderEvent } from 'react-native-
 import { Column, showToast } from '../../components/common';
 import type { ScreenLayout } from '../../components/common/ScreenFrame';
 import { useStrings } from '../../i18n/useStrings';
-import { SPACING } from '../../theme/tokens';
+import { SIZES, SPACING } from '../../theme/tokens';
 import { findDropSection, type BoardRow, type BoardSection } from './board-rows';
 import { CamperRow, HeadingRow, PlaceholderRow } from './BoardRows';
 
@@ -19,11 +19,21 @@ interface BoardListProps {
   onToggle: (registrationId: string) => void;
   onDrop: (camper: Camper, target: BoardSection) => void;
   emptyState: ReactNode;
+  sidePanel: ReactNode;
   /** Content above the rows. */
   children: ReactNode;
 }
 
-export function BoardList({ layout, rows, selectedIds, onToggle, onDrop, emptyState, children }: BoardListProps) {
+export function BoardList({
+  layout,
+  rows,
+  selectedIds,
+  onToggle,
+  onDrop,
+  emptyState,
+  sidePanel,
+  children,
+}: BoardListProps) {
   const t = useStrings('allocation');
   const { columnStyle } = layout;
   // On Android, pull-to-refresh would compete with the drag gesture.
@@ -60,9 +70,10 @@ export function BoardList({ layout, rows, selectedIds, onToggle, onDrop, emptySt
   }
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView style={styles.board}>
       <ReorderableList
         {...scrollProps}
+        style={styles.list}
         data={rows}
         extraData={dropCount}
         // The index remounts a shifted row. A browser reports layout on mount and resize only, and drops need offsets.
@@ -72,12 +83,18 @@ export function BoardList({ layout, rows, selectedIds, onToggle, onDrop, emptySt
         shouldUpdateActiveItem
         onReorder={handleReorder}
         initialNumToRender={16}
-        windowSize={5}
+        // Wider than usual, because a dragged row is drawn only while its original position is within the window.
+        windowSize={11}
         ListHeaderComponent={<Column style={[columnStyle, styles.header]}>{children}</Column>}
         ListEmptyComponent={<View style={[columnStyle, styles.header]}>{emptyState}</View>}
       />
+      {sidePanel}
     </GestureHandlerRootView>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.lg } });
+const styles = StyleSheet.create({
+  board: { flex: 1, flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: SIZES.full },
+  list: { flex: 1 },
+  header: { paddingTop: SPACING.lg },
+});

@@ -88,12 +88,12 @@ export const CamperRow = memo(function CamperRow({ row, isSelected, onToggle, on
           <ChildAvatar child={{ ...camper, id: camper.childId }} size={AVATAR_SIZE} />
         )}
         <Row grow wrap gap="xs" justify="space-between">
-          <Row wrap gap="none" align="baseline" style={styles.name}>
+          <View style={styles.name}>
             <Text variant="strong">{getFullName(camper)}</Text>
             <Text variant="small" color="softText">
               {describeCamper(camper)}
             </Text>
-          </Row>
+          </View>
           <WarningPills warnings={warnings} />
         </Row>
       </Touchable>
@@ -133,7 +133,7 @@ const useStyles = createStyles((colors) => ({
     paddingLeft: SPACING.lg,
     paddingVertical: SPACING.xs,
   },
-  name: { flexShrink: 1, columnGap: SPACING.sm },
+  name: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', flexShrink: 1, columnGap: SPACING.sm },
   handle: { width: SIZES.button, alignItems: 'center', justifyContent: 'center' },
   placeholder: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   dropZone: {

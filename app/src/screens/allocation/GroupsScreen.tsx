@@ -1,16 +1,61 @@
 import { createMemberLookup } from '@bunkbell/core/allocation/moves';
-import { GROUP_COLOURS, type Group } from '@bunkbell/core/allocation/schemas';
+import { GROUP_COLOURS, type Camper, type Group } from '@bunkbell/core/allocation/schemas';
 import { useState } from 'react';
-import { describeLeader, joinCamperNames } from '../../components/allocation/describe-allocation';
+import { describeLeader, describeMembers, joinCamperNames } from '../../components/allocation/describe-allocation';
 import { GroupTile } from '../../components/allocation/GroupTile';
 import { OfficeSessionGate, type OfficeSessionProps } from '../../components/allocation/OfficeSessionGate';
-import { joinDetails, ListRow, ListScreen, Pill, type TableColumn } from '../../components/common';
+import {
+  Card,
+  Column,
+  Icon,
+  joinDetails,
+  ListScreen,
+  Pill,
+  Row,
+  Text,
+  type TableColumn,
+} from '../../components/common';
+import { ChildAvatar } from '../../components/registration/ChildAvatar';
 import { useStrings } from '../../i18n/useStrings';
 import { useAllocations } from '../../services/allocation';
 import { GroupSheet } from './GroupSheet';
 
-function getRowProps(group: Group) {
-  return { leading: <GroupTile colour={group.colour} />, title: group.name, subtitle: describeLeader(group) };
+const MAX_AVATARS = 7;
+
+function GroupTitle({ group }: { group: Group }) {
+  return (
+    <Row grow>
+      <GroupTile colour={group.colour} />
+      <Column grow gap="none">
+        <Text variant="strong">{group.name}</Text>
+        <Text variant="small" color="softText">
+          {describeLeader(group)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+function GroupCard({ group, members, onPress }: { group: Group; members: Camper[]; onPress: () => void }) {
+  const t = useStrings('allocation');
+  return (
+    <Card onPress={onPress}>
+      <Row>
+        <GroupTitle group={group} />
+        <Icon name="chevron-forward" size={18} />
+      </Row>
+      {members.length > 0 && (
+        <Row wrap gap="xs">
+          {members.slice(0, MAX_AVATARS).map((member) => (
+            <ChildAvatar key={member.childId} child={{ ...member, id: member.childId }} size={32} />
+          ))}
+        </Row>
+      )}
+      <Text variant="small" color="softText">
+        {joinDetails(members.length > 0 && t('childCount', { count: members.length }), describeMembers(members))}
+      </Text>
+    </Card>
+  );
 }
 
 function SessionGroups({ session, sessionSelect }: OfficeSessionProps) {
@@ -24,7 +69,7 @@ function SessionGroups({ session, sessionSelect }: OfficeSessionProps) {
   const renderSize = (group: Group) => <Pill label={t('childCount', { count: group.childCount })} />;
 
   const columns: TableColumn<Group>[] = [
-    { title: t('name'), flex: 2.2, renderCell: (group) => <ListRow {...getRowProps(group)} /> },
+    { title: t('name'), flex: 2.2, renderCell: (group) => <GroupTitle group={group} /> },
     { title: t('children'), flex: 5, renderCell: (group) => joinCamperNames(listMembers(group.id)) },
     { title: t('group.size'), flex: 1.2, alignsRight: true, renderCell: renderSize },
   ];
@@ -33,17 +78,15 @@ function SessionGroups({ session, sessionSelect }: OfficeSessionProps) {
     <>
       <ListScreen
         title={t('group.title')}
-        subtitle={joinDetails(
-          session.name,
-          campers.length > 0 && t('group.unallocatedCount', { count: listMembers(null).length }),
-        )}
+        subtitle={campers.length > 0 ? t('group.unallocatedCount', { count: listMembers(null).length }) : session.name}
         actions={[{ ...addAction, primary: true }]}
         query={{ data: allocations?.groups, error, refetch }}
         getKey={(group) => group.id}
         table={{ columns, onPressRow: (group) => setSheet({ group }) }}
         empty={{ icon: 'flag', title: t('group.emptyTitle'), text: t('group.emptyText'), action: addAction }}
+        layout="cards"
         renderItem={(group) => (
-          <ListRow {...getRowProps(group)} trailing={renderSize(group)} onPress={() => setSheet({ group })} />
+          <GroupCard group={group} members={listMembers(group.id)} onPress={() => setSheet({ group })} />
         )}
       >
         {sessionSelect}

@@ -1,23 +1,20 @@
 import type { Recipient } from '@bunkbell/core/messages/schemas';
-import { Avatar, IconButton, ListRow, Pill, Text } from '../../components/common';
-import { callPhoneNumber } from '../../device/phone';
+import { Avatar, ListRow, Pill, Text } from '../../components/common';
+import { CallButton } from '../../components/rollcall/CallButton';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStrings } from '../../i18n/useStrings';
 
 export function RecipientRow({ recipient }: { recipient: Recipient }) {
   const t = useStrings('messages');
   const { formatInstant } = useFormatters();
-  const { name, email, phone, readAt, mailStatus, mailError } = recipient;
-  const callButton = phone ? (
-    <IconButton
-      variant="secondary"
-      icon="call"
-      label={t('recipients.call', { name })}
-      onPress={() => callPhoneNumber(phone)}
-    />
-  ) : null;
+  const { name, email, readAt, mailStatus, mailError } = recipient;
   return (
-    <ListRow leading={<Avatar name={name} />} title={name} subtitle={email} controls={callButton}>
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={email}
+      controls={<CallButton person={recipient} />}
+    >
       {readAt !== null && (
         <Pill tone="good" icon="checkmark-done" label={t('recipients.readAt', { time: formatInstant(readAt) })} />
       )}

@@ -11,9 +11,10 @@ import {
   PendingScreen,
   Screen,
   Section,
+  Text,
 } from '../../components/common';
 import type { ScreenFrameProps } from '../../components/common/ScreenFrame';
-import { describeAudience } from '../../components/messages/describe-message';
+import { describeAudience, hasLongSubject } from '../../components/messages/describe-message';
 import { MessageCard } from '../../components/messages/MessageCard';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStrings } from '../../i18n/useStrings';
@@ -82,7 +83,7 @@ export default function SentMessageScreen() {
   const { id, threadId, status, sendAt } = message;
 
   const frameProps: ScreenFrameProps = {
-    title: message.subject,
+    title: hasLongSubject(message) ? t('message') : message.subject,
     subtitle: describeAudience(message),
     actions: [
       { icon: 'copy-outline', label: t('detail.copy'), onPress: () => openScreen('Compose', { copyFromId: id }) },
@@ -90,6 +91,7 @@ export default function SentMessageScreen() {
   };
   const content = (
     <>
+      {hasLongSubject(message) && <Text variant="heading">{message.subject}</Text>}
       <MessageCard message={message} />
       <ThreadLinks message={message} />
     </>

@@ -1,8 +1,8 @@
 import { readingRoutes } from '@bunkbell/core/messages/reading-routes';
 import { useEffect } from 'react';
 import { ApiError } from '../../api/api-error';
-import { EmptyState, Notice, PendingScreen, Screen } from '../../components/common';
-import { describeAudience } from '../../components/messages/describe-message';
+import { EmptyState, Notice, PendingScreen, Screen, Text } from '../../components/common';
+import { describeAudience, hasLongSubject } from '../../components/messages/describe-message';
 import { MessageCard } from '../../components/messages/MessageCard';
 import { OfficeContact } from '../../components/messages/OfficeContact';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
@@ -51,9 +51,10 @@ export default function ThreadScreen() {
   if (!message) return <PendingScreen title={t('message')} query={messageQuery} />;
   return (
     <Screen
-      title={message.subject}
+      title={hasLongSubject(message) ? t('message') : message.subject}
       subtitle={message.audience.kind === 'family' ? t('audience.yourFamily') : describeAudience(message)}
     >
+      {hasLongSubject(message) && <Text variant="heading">{message.subject}</Text>}
       {newestFirst?.map((threadMessage) => (
         <MessageCard key={threadMessage.id} message={threadMessage} />
       ))}
