@@ -29,6 +29,18 @@ function recordAudio(page) {
   });
 }
 
+/** Keeps the latest notification that the page shows in `window.shownNotification`. */
+function recordNotifications(page) {
+  return page.addInitScript(() => {
+    window.Notification = class extends Notification {
+      constructor(...parameters) {
+        super(...parameters);
+        window.shownNotification = this;
+      }
+    };
+  });
+}
+
 test('acceptance checks 5 and 6: a start takes over a staff phone, and its marks reach the other board', async ({
   camp,
   openApp,
@@ -164,4 +176,21 @@ test('a bar leads back to the board until the all-clear', async ({ camp, openApp
   await camp.markSafe(board, camp.children);
   await camp.endEmergency(board);
   await expect(page.getByRole('heading', { name: 'All clear' })).toBeVisible();
+});
+
+test('allowing notifications registers the device, and tapping a push opens its screen', async ({
+  server,
+  camp,
+  openApp,
+}) => {
+  const page = await openApp(camp.staff, '/emergency', { beforeLoad: recordNotifications });
+  await getButton(page, /Notifications are off/).click();
+  await page.context().grantPermissions(['notifications']);
+  await getButton(page, 'Continue').click();
+  const { push } = server.context.gateways;
+  await expect.poll(() => push.registrations.map(({ userId }) => userId)).toContain(camp.staff.id);
+
+  await push.send([camp.staff.id], 'Title', 'Body', { screenPath: '/account' });
+  await page.waitForFunction(() => window.shownNotification?.dispatchEvent(new Event('click')));
+  await expect(page).toHaveURL(/\/account$/);
 });

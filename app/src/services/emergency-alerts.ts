@@ -39,17 +39,15 @@ function useEndAlert(): EmergencyAlert | undefined {
   const userId = useProfile().user.id;
   const { watchedIds, clearEndedIds } = useWatchedIds();
   const watchedEmergencies = watchedIds.flatMap((id) => findBoardEmergency(emergencies, id) ?? []).reverse();
-  // An all-clear is never shown while the session has another emergency under way.
-  const isSessionCalm = ({ sessionId }: Emergency) =>
-    !emergencies.some((other) => other.sessionId === sessionId && other.status === 'active');
+  // An all-clear for one session could be read as the end of another session's emergency.
+  if (emergencies.some(({ status }) => status === 'active')) return undefined;
   const isLatestOfSession = (candidate: Emergency) =>
     candidate === watchedEmergencies.find(({ sessionId }) => sessionId === candidate.sessionId);
   const emergency = watchedEmergencies.find(
     (candidate) =>
       (candidate.endReason === 'allClear' || candidate.endReason === 'stoodDown') &&
       candidate.endedBy !== userId &&
-      isLatestOfSession(candidate) &&
-      isSessionCalm(candidate),
+      isLatestOfSession(candidate),
   );
   return emergency && { kind: 'ended', emergency, acknowledge: clearEndedIds };
 }

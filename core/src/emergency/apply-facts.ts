@@ -1,7 +1,7 @@
 import { partition, sortBy } from 'es-toolkit/array';
 import type { EmergencyAction } from './actions';
 import { findBoardEmergency, type Emergency } from './emergency';
-import { canAddRollCall, decideStart, joinsAutomatically } from './join-rules';
+import { canAddRollCall, decideStart, isReplacementOf, joinsAutomatically } from './join-rules';
 
 export type ActionRefusalCode = 'children_unaccounted' | 'started_again' | 'already_decided' | 'cannot_join';
 
@@ -35,7 +35,7 @@ function recordJoin(rollCall: Emergency, target: Emergency): void {
 function applyStart(drafts: Drafts, start: Emergency, actions: readonly EmergencyAction[]): void {
   // A start that arrives together with its own end must not alarm anyone.
   const endAction = actions.find(({ kind, emergencyId }) => kind === 'end' && emergencyId === start.id);
-  const successor = drafts.find(({ previousId, isAlarm }) => previousId === start.id && !isAlarm);
+  const successor = drafts.find((other) => isReplacementOf(other, start));
   if (endAction) recordAllClear(start, endAction);
   if (successor) recordReplacement(start, successor);
 

@@ -49,16 +49,21 @@ export function canStartFrom(rollCall: Emergency, active: Emergency | undefined)
   return rollCall.isDrill === active.isDrill ? rollCall.type !== active.type : active.isDrill;
 }
 
+/** Whether `start` is a coordinator's "Count again" or "Switch type" of `other`. A drill never ends a real one. */
+export function isReplacementOf(start: Emergency, other: Emergency): boolean {
+  return start.previousId === other.id && start.id !== other.id && !start.isAlarm && (other.isDrill || !start.isDrill);
+}
+
 type StartDecision = { status: 'active' | 'ended' | 'pending' } | { status: 'joined'; joinedToId: string };
 
 /** What becomes of `start`, given all of its session's emergencies. `start.endedAt` is set if it was ended offline. */
 export function decideStart(start: Emergency, all: readonly Emergency[]): StartDecision {
   const overlapping = all.filter((other) => isDeclared(other) && periodsOverlap(start, other));
   const joinTarget = overlapping.find((other) => joinsAutomatically(start, other, all));
-  const replacesActive = all.some((other) => other.status === 'active' && other.id === start.previousId);
+  const replacesActive = all.some((other) => other.status === 'active' && isReplacementOf(start, other));
   const overlapsOnlyDrills = !start.isDrill && overlapping.every((other) => other.isDrill);
 
-  if (replacesActive && !start.isAlarm && !start.endedAt) return { status: 'active' };
+  if (replacesActive && !start.endedAt) return { status: 'active' };
   if (joinTarget) return { status: 'joined', joinedToId: joinTarget.id };
   if (start.isAlarm) return { status: 'pending' };
   if (start.endedAt) return { status: overlapping.length === 0 ? 'ended' : 'pending' };

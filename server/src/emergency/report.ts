@@ -1,7 +1,7 @@
 import { formatCalendarDate, DOCUMENT_LOCALE } from '@bunkbell/core/common/date-format';
 import { getDateFormatter, getZonedDate } from '@bunkbell/core/common/dates';
 import { findAllSafeTime } from '@bunkbell/core/emergency/board';
-import { formatElapsedTime } from '@bunkbell/core/emergency/duration';
+import { formatDuration } from '@bunkbell/core/emergency/duration';
 import type { EmergencyReport } from '@bunkbell/core/emergency/report';
 import { findRespondedUserIds } from '@bunkbell/core/emergency/responses';
 import { getFullName } from '@bunkbell/core/registration/child';
@@ -85,7 +85,7 @@ export async function getEmergencyReportPdf(context: ActorContext, input: { id: 
         { label: 'Safe', value: `${report.counts.safe} of ${report.counts.total}` },
         {
           label: 'Time to all safe',
-          value: report.allSafeAt ? formatElapsedTime(report.startedAt, report.allSafeAt) : '–',
+          value: report.allSafeAt ? formatDuration(report.startedAt, report.allSafeAt) : '–',
         },
         { label: 'Staff who responded', value: String(report.respondedStaffCount) },
       ]),

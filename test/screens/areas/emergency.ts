@@ -30,7 +30,12 @@ async function startFreshEmergency(camp, fields) {
 const startEvacuation = (camp) => startFreshEmergency(camp, { type: 'evacuation', musterPoint: 'Top field' });
 
 export default [
-  { name: 'home', login: 'staff', path: '/emergency' },
+  {
+    name: 'home',
+    login: 'staff',
+    path: '/emergency',
+    prepare: (page) => page.getByText('No emergency right now').waitFor(),
+  },
   { name: 'start', login: 'coordinator', path: '/emergency/start' },
   {
     name: 'report',

@@ -13,6 +13,7 @@ import { Button, Column, GlassCard, GradientPanel, Icon, joinDetails, Row, Text 
 import { ModalWindow } from '../common/ModalWindow';
 import { ToastHost } from '../common/ToastHost';
 import { useAlertContent } from './useAlertContent';
+import { usePressGuard } from './usePressGuard';
 
 interface AlertProps {
   alert: EmergencyAlert;
@@ -45,6 +46,7 @@ function AlertPanel(props: AlertProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { icon, gradient, title, text, place, footnote, buttonLabel, openDestination } = useAlertContent(alert);
+  const { guardStyle } = usePressGuard(true);
   useAlertSignals(props);
 
   async function acknowledgeAlert(): Promise<void> {
@@ -54,7 +56,8 @@ function AlertPanel(props: AlertProps) {
 
   return (
     <GradientPanel gradient={gradient} style={[styles.panel, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <ScrollView contentContainerStyle={[styles.column, styles.message]}>
+      {/* Takes the keyboard focus first, so that someone who was typing does not acknowledge by accident. */}
+      <ScrollView tabIndex={0} style={styles.scroller} contentContainerStyle={[styles.column, styles.message]}>
         <View style={[styles.ring, styles.outerRing]}>
           <View style={[styles.ring, styles.innerRing]}>
             <Icon name={icon} size={56} color="white" />
@@ -90,7 +93,7 @@ function AlertPanel(props: AlertProps) {
         </Text>
       </ScrollView>
       <View style={styles.column}>
-        <Button variant="accent" label={buttonLabel} onPress={acknowledgeAlert} style={styles.button} />
+        <Button variant="accent" label={buttonLabel} onPress={acknowledgeAlert} style={[styles.button, guardStyle]} />
       </View>
       <ToastHost position="top" />
     </GradientPanel>
@@ -121,6 +124,7 @@ export function AlertTakeover({ alert, isSilentMode }: Omit<AlertProps, 'alert'>
 
 const useStyles = createStyles((colors) => ({
   panel: { flex: 1 },
+  scroller: { outlineStyle: 'solid', outlineWidth: 0 },
   column: { width: '100%', maxWidth: SIZES.dialog, alignSelf: 'center', padding: SPACING.xxl },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.xxl },
   ring: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.round },

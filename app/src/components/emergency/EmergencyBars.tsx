@@ -11,7 +11,7 @@ import {
   useSessionRoster,
   type LocalEmergency,
 } from '../../services/emergency';
-import { useIsLive } from '../../services/sync';
+import { useIsBoardLive } from '../../services/emergency-channel';
 import { GRADIENTS, type ColorName } from '../../theme/colors';
 import { useColors, useIsWide } from '../../theme/theme';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -43,7 +43,7 @@ function BoardBar({ emergency, namesSession }: { emergency: LocalEmergency; name
   const t = useStrings('emergency');
   const { counts } = useBoard(emergency);
   const roster = useSessionRoster(emergency.sessionId);
-  const isLive = useIsLive();
+  const isLive = useIsBoardLive(emergency.id);
   const { icon, gradient } = TYPE_STYLES[emergency.type];
   const text = joinDetails(
     getEmergencyTitle(emergency),

@@ -3,10 +3,10 @@ import { findBoardEmergency, isOngoing } from '@bunkbell/core/emergency/emergenc
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 import { AppState } from 'react-native';
-import { subscribeToChannel } from '../../api/socket';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { useEmergencies, useOngoingEmergencies } from '../../services/emergency';
 import { useEmergencyAlert } from '../../services/emergency-alerts';
+import { useMarkSubscription } from '../../services/emergency-channel';
 import { useRoster } from '../../services/sync';
 import { useDisplayStore } from '../../store/display-store';
 import { AlertTakeover } from './AlertTakeover';
@@ -14,7 +14,7 @@ import { getOpenBoardId, openBoard } from './board-navigation';
 import { EmergencyBars } from './EmergencyBars';
 
 function MarkSubscription({ rollCallId }: { rollCallId: string }) {
-  useEffect(() => subscribeToChannel(`emergency:${rollCallId}`), [rollCallId]);
+  useMarkSubscription(rollCallId);
   return null;
 }
 
@@ -55,7 +55,10 @@ export default function EmergencyRuntime() {
   const alert = useEmergencyAlert();
   const isAppActive = useIsAppActive();
   const isSilentMode = ongoingEmergencies.some(({ type }) => type === 'lockdown');
-  const liveRollCallIds = emergencies.filter(isOngoing).flatMap(({ id }) => listRollCallIds(id, emergencies));
+  const uploadedEmergencies = emergencies.filter(({ synced }) => synced);
+  const liveRollCallIds = uploadedEmergencies
+    .filter(isOngoing)
+    .flatMap(({ id }) => listRollCallIds(id, uploadedEmergencies));
 
   useLandingOnBoard();
   useLayoutEffect(() => {

@@ -98,7 +98,6 @@ export default {
     endedBy: 'Ended {{time}} by {{person}}',
   },
   bar: {
-    unaccounted_zero: 'everyone is safe',
     unaccounted_one: '{{count}} unaccounted',
     unaccounted_other: '{{count}} unaccounted',
     notLive: 'not live',
@@ -141,6 +140,7 @@ export default {
     missingTitle: 'This emergency isn’t on this phone',
     missingText: 'It may belong to a session that has finished.',
     empty: {
+      nobody: { title: 'Nobody is checked in', text: 'Look out for any expected child who has already arrived.' },
       allSafe: { title: 'Everyone is safe', text: 'Keep the children together until the all-clear.' },
       myGroup: { title: 'Your group is all safe', text: 'Keep them together, and look out for anyone else.' },
       safe: { title: 'Nobody is marked safe yet', text: 'Tap Mark safe or scan a band when you see a child.' },

@@ -7,7 +7,6 @@ import {
   Column,
   GlassCard,
   Icon,
-  joinDetails,
   ListRow,
   ListScreen,
   Pill,
@@ -112,7 +111,7 @@ export default function EmergencyScreen() {
           icon={TYPE_STYLES[emergency.type].icon}
           tone={TYPE_STYLES[emergency.type].tone}
           title={getEmergencyTitle(emergency)}
-          subtitle={joinDetails(emergency.sessionName, formatInstant(emergency.startedAt))}
+          subtitle={`${emergency.sessionName}\n${formatInstant(emergency.startedAt)}`}
           trailing={<Pill {...describeOutcome(emergency)} />}
           onPress={() => openScreen('EmergencyReport', { emergencyId: emergency.id })}
         />

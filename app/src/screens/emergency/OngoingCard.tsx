@@ -5,7 +5,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { useBoard, useSessionRoster, type LocalEmergency } from '../../services/emergency';
-import { useIsLive } from '../../services/sync';
+import { useIsBoardLive } from '../../services/emergency-channel';
 import { RestartButtons } from './RestartButtons';
 
 export function OngoingCard({ emergency }: { emergency: LocalEmergency }) {
@@ -13,7 +13,7 @@ export function OngoingCard({ emergency }: { emergency: LocalEmergency }) {
   const { formatInstant } = useFormatters();
   const { counts } = useBoard(emergency);
   const roster = useSessionRoster(emergency.sessionId);
-  const isLive = useIsLive();
+  const isLive = useIsBoardLive(emergency.id);
   const isCoordinator = useHasRole('coordinator');
   const { icon, tone } = TYPE_STYLES[emergency.type];
   return (

@@ -1,5 +1,5 @@
 import { getZonedDate } from '@bunkbell/core/common/dates';
-import { formatElapsedTime } from '@bunkbell/core/emergency/duration';
+import { formatDuration } from '@bunkbell/core/emergency/duration';
 import type { EmergencyReport, TimelineEntry } from '@bunkbell/core/emergency/report';
 import { emergencyRoutes } from '@bunkbell/core/emergency/routes';
 import {
@@ -42,7 +42,7 @@ function ReportHero({ report }: { report: EmergencyReport }) {
   const { allSafeAt, startedAt, counts, children } = report;
 
   function getHeadline(): [label: string, value: string | number] {
-    if (allSafeAt) return [t('report.timeToAllSafe'), formatElapsedTime(startedAt, allSafeAt)];
+    if (allSafeAt) return [t('report.timeToAllSafe'), formatDuration(startedAt, allSafeAt)];
     return counts.unaccounted > 0
       ? [t('board.unaccounted'), counts.unaccounted]
       : [t('report.markedSafe'), children.length];
@@ -96,7 +96,7 @@ export default function ReportScreen() {
           subtitle={joinDetails(groupName, markedByName && t('report.markedBy', { person: markedByName }))}
           trailing={
             safeAt ? (
-              <Pill tone="good" icon="checkmark" label={formatElapsedTime(startedAt, safeAt)} />
+              <Pill tone="good" icon="checkmark" label={formatDuration(startedAt, safeAt)} />
             ) : (
               <Pill tone="danger" label={t('board.unaccounted')} />
             )
@@ -115,12 +115,7 @@ export default function ReportScreen() {
         )}
         <StatTile icon="people" tone="info" value={report.respondedStaffCount} label={t('report.responded')} />
         {endedAt && (
-          <StatTile
-            icon="time"
-            tone="brand"
-            value={formatElapsedTime(startedAt, endedAt)}
-            label={t('report.duration')}
-          />
+          <StatTile icon="time" tone="brand" value={formatDuration(startedAt, endedAt)} label={t('report.duration')} />
         )}
       </TileGrid>
       <Section title={t('report.timeline')}>

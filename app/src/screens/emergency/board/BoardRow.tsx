@@ -17,18 +17,20 @@ import {
   Row,
   showToast,
   Text,
+  Touchable,
 } from '../../../components/common';
+import { usePressGuard } from '../../../components/emergency/usePressGuard';
 import { AllergyFlag } from '../../../components/medical/AllergyFlag';
 import { ChildAvatar } from '../../../components/registration/ChildAvatar';
 import { describeAllocation, getStaffName } from '../../../components/rollcall/describe-roll-call';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useProfile } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
+import { openScreen } from '../../../navigation/navigate';
 import { markChildSafe, withdrawMarks } from '../../../services/emergency-commands';
-import { SPACING } from '../../../theme/tokens';
-import { usePressGuard } from './usePressGuard';
+import { SIZES, SPACING } from '../../../theme/tokens';
 
-const AVATAR_SIZE = 42;
+const AVATAR_SIZE = SIZES.touchTarget;
 const CONTROL_WIDTH = 98;
 
 interface BoardRowProps {
@@ -129,11 +131,16 @@ function BoardRowContent(props: BoardRowProps) {
   const safeMark = safeMarks?.[0];
   return (
     <Row style={styles.row}>
-      {safeMark ? (
-        <IconTile name="checkmark-circle" tone="good" size={AVATAR_SIZE} />
-      ) : (
-        <ChildAvatar child={child} size={AVATAR_SIZE} />
-      )}
+      <Touchable
+        aria-label={t('board.openChild', { child: getFullName(child) })}
+        onPress={() => openScreen('ChildCard', { childId: child.id })}
+      >
+        {safeMark ? (
+          <IconTile name="checkmark-circle" tone="good" size={AVATAR_SIZE} />
+        ) : (
+          <ChildAvatar child={child} size={AVATAR_SIZE} />
+        )}
+      </Touchable>
       <Column grow gap="none">
         <Row wrap gap="xs">
           <Text variant="strong">{getFullName(child)}</Text>

@@ -36,7 +36,7 @@ const MAX_EXPECTED_ROWS = 20;
 
 function useEmptyState(view: BoardFilter | 'search', { counts }: Board, hasEnded: boolean): EmptyStateProps {
   const t = useStrings('emergency');
-  const getText = (key: 'allSafe' | 'myGroup' | 'safe' | 'unlisted' | 'ended') => ({
+  const getText = (key: 'allSafe' | 'myGroup' | 'safe' | 'unlisted' | 'ended' | 'nobody') => ({
     title: t(`board.empty.${key}.title`),
     text: t(`board.empty.${key}.text`),
   });
@@ -44,6 +44,7 @@ function useEmptyState(view: BoardFilter | 'search', { counts }: Board, hasEnded
     return { icon: 'search', title: t('common:noMatches.title'), text: t('common:noMatches.text') };
   if (view === 'safe') return { icon: 'people', ...getText('safe') };
   if (view === 'myGroup') return { icon: 'shield-checkmark', tone: 'good', ...getText('myGroup') };
+  if (counts.total === 0) return { icon: 'people', ...getText('nobody') };
   if (counts.unaccounted > 0) return { icon: 'warning', tone: 'danger', ...getText('unlisted') };
   return { icon: 'shield-checkmark', tone: 'good', ...getText(hasEnded ? 'ended' : 'allSafe') };
 }

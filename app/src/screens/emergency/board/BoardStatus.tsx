@@ -7,6 +7,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
 import { selectEmergencies, useMarkLists, type LocalEmergency } from '../../../services/emergency';
+import { useIsBoardLive } from '../../../services/emergency-channel';
 import { useIsLive } from '../../../services/sync';
 import { useCampStore } from '../../../store/camp-store';
 import { useConnectionStore } from '../../../store/connection-store';
@@ -49,7 +50,8 @@ function StaleNotice({ emergency, onPress }: { emergency: LocalEmergency; onPres
 
 function ConnectionNotice({ emergency, roster }: StatusProps) {
   const t = useStrings('emergency');
-  const isLive = useIsLive();
+  const isDeviceLive = useIsLive();
+  const isBoardLive = useIsBoardLive(emergency.id);
   const responses = useStaffResponses(emergency.id, roster);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
@@ -62,9 +64,10 @@ function ConnectionNotice({ emergency, roster }: StatusProps) {
   );
 
   function renderNotice() {
-    if (!isLive) return <StaleNotice emergency={emergency} onPress={openSheet} />;
-    if (emergency.endedAt) return null;
-    if (!emergency.synced) return <Notice banner tone="warning" icon="megaphone" text={t('status.sending')} />;
+    if (isDeviceLive && emergency.endedAt) return null;
+    if (isDeviceLive && !emergency.synced)
+      return <Notice banner tone="warning" icon="megaphone" text={t('status.sending')} />;
+    if (!isBoardLive) return <StaleNotice emergency={emergency} onPress={openSheet} />;
     if (emergency.status === 'pending')
       return <Notice banner tone="warning" icon="megaphone" text={t('status.pending')} onPress={openSheet} />;
     return <Notice banner tone="good" icon="radio" text={liveText} onPress={openSheet} />;

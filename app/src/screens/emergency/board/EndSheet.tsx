@@ -8,7 +8,7 @@ import { Button, Notice, Section, Sheet, TextField } from '../../../components/c
 import { useForm } from '../../../hooks/useForm';
 import { useStrings } from '../../../i18n/useStrings';
 import { createAction, recordActions } from '../../../services/emergency-commands';
-import { useIsLive } from '../../../services/sync';
+import { useIsBoardLive } from '../../../services/emergency-channel';
 import { RestartButtons } from '../RestartButtons';
 
 const MAX_NAMED_CHILDREN = 5;
@@ -28,7 +28,7 @@ function listUnaccountedNames({ countedChildIds, safeMarksByChildId }: Board, ro
 
 export function EndSheet({ emergency, roster, board, onClose }: EndSheetProps) {
   const t = useStrings('emergency');
-  const isLive = useIsLive();
+  const isLive = useIsBoardLive(emergency.id);
   const { unaccounted, total } = board.counts;
   const needsOverride = unaccounted > 0;
   const form = useForm({

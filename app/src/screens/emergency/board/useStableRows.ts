@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit/array';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
-import { usePressGuard } from './usePressGuard';
+import { usePressGuard } from '../../../components/emergency/usePressGuard';
 
 const IDLE_DURATION_MS = 3000;
 const IDLE_CHECK_INTERVAL_MS = 250;
