@@ -117,6 +117,7 @@ export default {
     closeSearch: 'Close search',
     markSafe: 'Mark safe',
     markChildSafe: 'Mark safe: {{child}}',
+    openChild: 'Details: {{child}}',
     undoChild: 'Undo safe mark: {{child}}',
     safeBy: 'Safe {{time}} by {{person}}',
     seenBy: 'Seen {{time}} by {{person}}',
