@@ -4,6 +4,7 @@ import { getFullName } from '@bunkbell/core/registration/child';
 import { useState } from 'react';
 import { useStrings } from '../../i18n/useStrings';
 import { usePatients } from '../../services/medical';
+import { useBandScanner } from '../bands/useBandScanner';
 import { ListRow, ListScreen, Pill, Row, SearchField, Segmented } from '../common';
 import type { HeaderAction } from '../common/ScreenHeader';
 import { ChildAvatar } from '../registration/ChildAvatar';
@@ -30,6 +31,7 @@ export function PatientListScreen({ title, action, onSelect }: PatientListScreen
   const t = useStrings('medical');
   const { describePatient } = useMedicalText();
   const patients = usePatients();
+  const scanner = useBandScanner({ onScan: (child) => onSelect(child.id) });
   const [searchText, setSearchText] = useState('');
   const [filterName, setFilterName] = useState<FilterName>('all');
   const matches = patients.data && filterBySearch(patients.data.filter(FILTERS[filterName]), searchText, getFullName);
@@ -43,7 +45,7 @@ export function PatientListScreen({ title, action, onSelect }: PatientListScreen
       gradient="medical"
       title={title}
       subtitle={matches && t('search.count', { count: matches.length })}
-      actions={[action ?? false]}
+      actions={[scanner.action, action ?? false]}
       banner={<SyncBanner />}
       query={{ ...patients, data: matches }}
       getKey={({ id }) => id}
@@ -64,6 +66,7 @@ export function PatientListScreen({ title, action, onSelect }: PatientListScreen
     >
       <SearchField label={t('search.label')} value={searchText} onChange={setSearchText} />
       <Segmented options={filterOptions} value={filterName} onChange={setFilterName} />
+      {scanner.sheet}
     </ListScreen>
   );
 }

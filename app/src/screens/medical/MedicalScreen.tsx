@@ -2,6 +2,7 @@ import { listPatientDoses } from '@bunkbell/core/medical/patients';
 import { buildRound } from '@bunkbell/core/medical/round';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useBandScanner } from '../../components/bands/useBandScanner';
 import { Button, ListScreen, Notice, PendingScreen, ProgressBar, Segmented } from '../../components/common';
 import { DoseSheet, type DoseSelection } from '../../components/medical/DoseSheet';
 import { MedicalBanner } from '../../components/medical/MedicalBanner';
@@ -30,6 +31,7 @@ export default function MedicalScreen() {
   const { getDate, formatDayTime } = useMedicalText();
   const patientsQuery = usePatients();
   const now = useNow();
+  const scanner = useBandScanner({ onScan: (child) => openScreen('MedicalRecord', { childId: child.id }) });
   const [selection, setSelection] = useState<DoseSelection>();
   const [openedAt, setOpenedAt] = useState(now);
   useFocusEffect(useCallback(() => setOpenedAt(getCorrectedNow()), []));
@@ -78,7 +80,10 @@ export default function MedicalScreen() {
           )
         }
         pinsHero
-        actions={[{ icon: 'search', label: t('search.label'), onPress: () => openScreen('MedicalSearch') }]}
+        actions={[
+          scanner.action,
+          { icon: 'search', label: t('search.label'), onPress: () => openScreen('MedicalSearch') },
+        ]}
         banner={<MedicalBanner />}
         layout="cards"
         items={listEntries()}
@@ -97,6 +102,7 @@ export default function MedicalScreen() {
       {selection && (
         <DoseSheet patients={patients} selection={selection} now={now} onClose={() => setSelection(undefined)} />
       )}
+      {scanner.sheet}
     </>
   );
 }
