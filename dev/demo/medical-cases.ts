@@ -3,8 +3,8 @@ import type { medicalRoutes } from '@bunkbell/core/medical/routes';
 
 type DemoOrder = Omit<RouteInput<typeof medicalRoutes.createOrder>, 'childId' | 'startDate' | 'endDate'>;
 
-/** `roundTime` is the last half hour that struck, so that doses are due whenever the demo starts. */
-export function listDemoOrders(roundTime: string, oppositeTime: string): [childName: string, order: DemoOrder][] {
+/** `roundTime` is the current time rounded down to a half hour, so that doses are due whenever the demo starts. */
+export function listDemoOrders(roundTime: string): [childName: string, order: DemoOrder][] {
   return [
     ['Ben Carter', { drug: 'Cetirizine', dose: '10 mg', times: [roundTime] }],
     [
@@ -14,7 +14,7 @@ export function listDemoOrders(roundTime: string, oppositeTime: string): [childN
         dose: '2 puffs',
         route: 'Inhaled',
         instructions: 'With spacer',
-        times: [roundTime, oppositeTime],
+        times: [roundTime],
       },
     ],
     [
@@ -24,7 +24,7 @@ export function listDemoOrders(roundTime: string, oppositeTime: string): [childN
         dose: 'Thin layer',
         route: 'On the skin',
         instructions: 'Both arms',
-        times: [roundTime, oppositeTime],
+        times: [roundTime],
       },
     ],
     ['Leo Rossi', { drug: 'Omeprazole', dose: '10 mg', instructions: 'Before breakfast', times: ['07:00'] }],

@@ -132,7 +132,7 @@ test('a parent sees that their medication was confirmed', async () => {
   await camp.addOrder(request);
 
   expect((await camp.parent.call(listMedicationReviews, { id })).items).toEqual([
-    { requestId: request.requestId, declineReason: null },
+    { requestId: request.requestId, declineReason: null, isStopped: false },
   ]);
 });
 
@@ -160,4 +160,19 @@ test('a repeated decline mails the parent once', async () => {
   await camp.medic.call(declineMedication, input);
 
   expect(await camp.listMailSubjects(camp.parent)).toEqual(['The camp medic has left you a note']);
+});
+
+test('a parent sees that their medication was stopped', async () => {
+  const order = await camp.addOrder(await requestMedication());
+  await camp.medic.call(medicalRoutes.stopOrder, { id: order.id, reason: 'Rash' });
+
+  expect((await camp.parent.call(listMedicationReviews, { id })).items).toMatchObject([{ isStopped: true }]);
+});
+
+test('a medic’s edit of their own child notifies the other medics', async () => {
+  const parent = await camp.addUser(['medic', 'parent']);
+  const child = await camp.addChild({ session: camp.session, parent });
+  await camp.saveProfile({ ...answers, id: child.id }, parent);
+
+  expect(await camp.listMailSubjects(camp.medic)).toEqual(['Medical details changed']);
 });

@@ -1,3 +1,4 @@
+import { createSignIn } from '@bunkbell/server/platform/access/authenticate';
 import { expect, getButton, getField, getVisibleText, test as baseTest } from '../support/browser-test';
 import { createMedicalCamp } from '../support/medical-camp';
 import { MEDICAL_MARKER, plantMedicalMarker } from '../support/medical-marker';
@@ -16,6 +17,11 @@ function readDeviceFiles(page) {
     }
     return texts.join();
   });
+}
+
+async function reopenAs(page, user, screenPath) {
+  await page.evaluate((token) => localStorage.setItem('bunkbell.token', token), user.token);
+  await page.goto(`/app${screenPath}`);
 }
 
 test('acceptance check 10: an 08:00 dose is due at 08:59 and Missed at 09:01, offline on an open screen', async ({
@@ -106,7 +112,6 @@ test('a parent’s medication reaches a medic at once, and joins the round when 
     openApp(camp.medic, '/medical?tab=changes'),
     openApp(camp.parent, `/child/${camp.child.id}/medical`),
   ]);
-  await parentPage.getByRole('group', { name: 'Medications' }).getByRole('checkbox', { name: 'None' }).click();
   await getButton(parentPage, 'Add a medicine').click();
   await getField(parentPage, 'Medicine 1').fill('Cetirizine');
   await getField(parentPage, 'Dose').fill('10 mg');
@@ -153,4 +158,39 @@ test('only a medic’s device database holds medical text', async ({ camp, openA
     await expect.poll(async () => (await readDeviceFiles(page)).includes('Carter')).toBe(true);
     expect((await readDeviceFiles(page)).includes(MEDICAL_MARKER)).toBe(holdsMarker);
   }
+});
+
+test('unsent doses survive a 401 unseen by the next user, and upload under the medic’s name', async ({
+  server,
+  camp,
+  openApp,
+}) => {
+  for (const drug of ['Cetirizine', 'Melatonin', 'Omeprazole']) await camp.addOrder({ drug, times: ['07:00'] });
+  const page = await openApp(camp.medic, '/medical');
+  const revokeSignIns = ({ id }) => server.db.deleteFrom('signIns').where('userId', '=', id).execute();
+  await expect(getButton(page, GIVE_LABEL)).toBeVisible();
+  await page.context().setOffline(true);
+  for (const unsentCount of [1, 2, 3]) {
+    await getButton(page, /^Give /)
+      .first()
+      .click();
+    await expect(getVisibleText(page, 'Not sent yet')).toHaveCount(unsentCount);
+  }
+  await revokeSignIns(camp.medic);
+  await page.context().setOffline(false);
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+
+  await reopenAs(page, camp.staff, '/unsent');
+  await expect(getVisibleText(page, 'Everything is sent')).toBeVisible();
+  await revokeSignIns(camp.staff);
+  await page.reload();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await reopenAs(page, { token: await createSignIn(server.context, camp.medic.id) }, '/medical');
+
+  await expect
+    .poll(
+      async () =>
+        await server.db.selectFrom('doseRecords').select('byUserId').where('childId', '=', camp.child.id).execute(),
+    )
+    .toEqual(Array(3).fill({ byUserId: camp.medic.id }));
 });

@@ -1,9 +1,9 @@
 import type { MedicDevice } from '@bunkbell/core/medical/dose-checks';
 import type { Dose } from '@bunkbell/core/medical/doses';
-import type { ClinicVisit, ClinicVisitInput, DoseRecordInput } from '@bunkbell/core/medical/facts';
+import type { ClinicVisit, ClinicVisitInput, DoseRecord, DoseRecordInput } from '@bunkbell/core/medical/facts';
 import { buildPatients, type Patient } from '@bunkbell/core/medical/patients';
 import type { Route, RouteInput } from '@bunkbell/core/common/route';
-import { useMemo } from 'react';
+import type { Roster } from '@bunkbell/core/sync/roster';
 import { playHaptic } from '../device/haptics';
 import { useProfile } from '../hooks/useProfile';
 import { useCampStore } from '../store/camp-store';
@@ -13,15 +13,27 @@ import { createFactFields, recordFacts, syncNow, useRosters } from './sync';
 type DoseFields = Pick<DoseRecordInput, 'outcome' | 'note' | 'correctsId' | 'delayMinutes'>;
 type VisitFields = Omit<ClinicVisitInput, 'id' | 'childId' | 'at'>;
 
+let lastBuild: { inputs: unknown[]; patients: Patient[] } | undefined;
+useCampStore.subscribe(({ rosters }) => {
+  // Releases the records at sign-out.
+  if (rosters.length === 0) lastBuild = undefined;
+});
+
+/** Memoised across components, so that one recorded dose causes one build however many screens are mounted. */
+function buildSharedPatients(...inputs: [readonly Roster[], readonly DoseRecord[], readonly ClinicVisit[]]): Patient[] {
+  const [rosters, doseRecords, clinicVisits] = inputs;
+  if (!lastBuild?.inputs.every((input, index) => input === inputs[index])) {
+    lastBuild = { inputs, patients: buildPatients(rosters, { doseRecords, clinicVisits }) };
+  }
+  return lastBuild.patients;
+}
+
 /** The children of every session on the device, so that no dose hides behind a session picker. */
 export function usePatients(): QueryState<Patient[]> {
   const { data: rosters, error, refetch } = useRosters();
   const doseRecords = useCampStore((camp) => camp.facts.doseRecords);
   const clinicVisits = useCampStore((camp) => camp.facts.clinicVisits);
-  const patients = useMemo(
-    () => rosters && buildPatients(rosters, { doseRecords, clinicVisits }),
-    [rosters, doseRecords, clinicVisits],
-  );
+  const patients = rosters && buildSharedPatients(rosters, doseRecords, clinicVisits);
   return { data: patients, error, refetch };
 }
 

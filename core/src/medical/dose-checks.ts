@@ -77,6 +77,7 @@ function findLimitBreach(order: MedicationOrder, record: DoseRecord, earlierReco
 }
 
 function listLimitAlerts(lineDoses: Dose[]): DoseAlert[] {
+  if (!lineDoses.some(({ order }) => order.prn)) return [];
   const givenRecords = listLineGivenRecords(lineDoses);
   return lineDoses.flatMap((dose) => {
     const [record] = listGivenRecords(dose);

@@ -4,7 +4,7 @@ import { countMinutesBetween } from './instants';
 import type { MedicationOrder, ScheduledOrder } from './orders';
 
 export const MISSED_AFTER_MINUTES = 60;
-export const REMINDER_AFTER_MINUTES = 30;
+const REMINDER_AFTER_MINUTES = 30;
 const LATE_AFTER_MINUTES = 15;
 
 export const DOSE_STATES = ['upcoming', 'due', ...DOSE_OUTCOMES] as const;

@@ -68,7 +68,7 @@ export const orderRoutes = {
     access: ['parent', 'medic'],
     input: z.object({ id: idSchema }),
     references: { id: 'child' },
-    output: createPageSchema(medicationReviewSchema),
+    output: createPageSchema(medicationReviewSchema.extend({ isStopped: z.boolean() })),
   },
   declineMedication: {
     method: 'POST',

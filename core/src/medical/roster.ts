@@ -21,7 +21,6 @@ export const medicationReviewSchema = z.object({
   /** Null when the request was confirmed as an order. */
   declineReason: z.string().nullable(),
 });
-export type MedicationReview = z.output<typeof medicationReviewSchema>;
 
 export const medicalRosterSchema = z.object({
   profiles: z.array(medicalProfileSchema.extend({ mustSeeMedic: z.boolean() })),

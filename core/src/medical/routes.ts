@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { idSchema } from '../common/fields';
+import { createPageSchema } from '../common/paging';
 import { emptySchema, type RouteTable } from '../common/route';
 import { orderRoutes } from './order-routes';
 import { medicalInputSchema, medicalProfileSchema } from './profile';
@@ -52,12 +53,21 @@ export const medicalRoutes = {
     references: { id: 'child' },
     output: 'file',
   },
+  listChartBatches: {
+    method: 'GET',
+    path: '/sessions/:id/medical-charts',
+    summary: 'The children who have an order or a clinic visit in a session, in the batches that print together',
+    access: ['medic'],
+    input: idInputSchema,
+    references: { id: 'session' },
+    output: createPageSchema(z.object({ batchIndex: z.number(), childNames: z.array(z.string()) })),
+  },
   exportSessionCharts: {
     method: 'GET',
     path: '/sessions/:id/medical-charts.pdf',
-    summary: 'The chart of every child who has an order or a clinic visit in a session',
+    summary: 'The charts of one batch of a session’s children',
     access: ['medic'],
-    input: idInputSchema,
+    input: idInputSchema.extend({ batchIndex: z.coerce.number<number>().int().min(0).max(1000).default(0) }),
     references: { id: 'session' },
     output: 'file',
   },

@@ -25,7 +25,6 @@ async function findFamily(camp: DemoCamp, childName: string) {
 /** Each family asks for its medicine before camp, and the medic confirms it on the first day. */
 async function seedOrders(camp: DemoCamp, roundAt: string): Promise<MedicationOrder[]> {
   const medic = await camp.signInAs('medic');
-  const getTime = (minuteOffset: number) => getZonedTime(shiftInstant(roundAt, minuteOffset), DEMO_TIMEZONE);
   const defaults = {
     sessionId,
     route: 'By mouth',
@@ -34,7 +33,7 @@ async function seedOrders(camp: DemoCamp, roundAt: string): Promise<MedicationOr
     skipsPastDoses: true,
   };
   const orders: MedicationOrder[] = [];
-  for (const [childName, order] of listDemoOrders(getTime(0), getTime(12 * 60))) {
+  for (const [childName, order] of listDemoOrders(getZonedTime(roundAt, DEMO_TIMEZONE))) {
     const { id, parent } = await findFamily(camp, childName);
     camp.setTime(-6, '19:20');
     const medications = [...orders.filter(({ childId }) => childId === id), order];
@@ -93,6 +92,12 @@ async function seedWaitingChanges(camp: DemoCamp, now: string): Promise<void> {
   camp.setTime(-3, '21:05');
   const medications = [{ drug: 'Chlorphenamine', dose: '2 mg', instructions: 'Only if she is stung' }];
   await imogen.parent.call(medicalRoutes.updateMedicalProfile, { id: imogen.id, medications });
+
+  const medic = await camp.signInAs('medic');
+  camp.setTime(-2, '11:30');
+  for (const { id } of await camp.db.selectFrom('medicalChanges').select('id').where('isUnseen', '=', true).execute()) {
+    await medic.call(medicalRoutes.markChangeSeen, { id });
+  }
 
   const nia = await findFamily(camp, 'Nia Campbell');
   camp.server.clock.setTime(shiftInstant(now, -50));

@@ -19,7 +19,9 @@ const STATE_CELLS: Record<DoseState, { text: string; style?: string }> = {
   missed: { text: 'Missed', style: 'danger' },
 };
 
-export interface Chart {
+interface Chart {
+  /** Goes in the headings of long tables, which repeat, so that every page names the child. */
+  name: string;
   profile: MedicalProfile;
   orders: MedicationOrder[];
   doses: Dose[];
@@ -86,7 +88,7 @@ function createSection(title: string, columns: PdfColumn[], rows: Content[][]): 
   return [createPdfHeading(title), rows.length > 0 ? createPdfTable(columns, rows) : { text: 'None', style: 'soft' }];
 }
 
-export function createChartContent(context: ActorContext, { profile, orders, doses, visits }: Chart): Content[] {
+export function createChartContent(context: ActorContext, { name, profile, orders, doses, visits }: Chart): Content[] {
   const { timezone } = context.actor;
   const now = getNow(context);
   const allergiesText = `Allergies: ${describeAnswer(profile, 'allergies') || UNANSWERED_TEXT}`;
@@ -107,7 +109,7 @@ export function createChartContent(context: ActorContext, { profile, orders, dos
       'Doses',
       [
         { title: 'Due' },
-        { title: 'Medicine' },
+        { title: `Medicine for ${name}`, flex: 1.4 },
         { title: 'Outcome', flex: 0.55 },
         { title: 'When and by' },
         { title: 'Note' },
@@ -116,7 +118,12 @@ export function createChartContent(context: ActorContext, { profile, orders, dos
     ),
     ...createSection(
       'Clinic visits',
-      [{ title: 'When and by' }, { title: 'Complaint' }, { title: 'Treatment' }, { title: 'Parents told', flex: 0.5 }],
+      [
+        { title: 'When and by' },
+        { title: 'Complaint' },
+        { title: `Treatment of ${name}`, flex: 1.8 },
+        { title: 'Parents told', flex: 0.6 },
+      ],
       sortBy(visits, ['at']).map((visit) => createVisitRow(visit, timezone)),
     ),
   ];

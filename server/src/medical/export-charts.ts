@@ -1,7 +1,8 @@
 import { formatCalendarDate, formatDateRange } from '@bunkbell/core/common/date-format';
 import { buildDoses } from '@bunkbell/core/medical/doses';
 import { getFullName } from '@bunkbell/core/registration/child';
-import { groupBy } from 'es-toolkit';
+import type { Session } from '@bunkbell/core/sessions/schemas';
+import { chunk, groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
 import { recordAudit } from '../platform/audit';
@@ -14,6 +15,9 @@ import { loadScheduledOrders, selectOrders } from './read-doses';
 import { matchAny, selectClinicVisits, selectDoseRecords } from './read-facts';
 import { selectProfiles } from './read-profile';
 import { selectSessionProfiles } from './read-roster';
+
+/** Keeps rendering well within the app's request timeout. */
+const CHARTS_PER_BATCH = 20;
 
 /** Maps order ids to their due instants. A child who has not arrived has missed nothing, so only later ones count. */
 async function loadDueInstants(context: ActorContext, childIds: string[], sessionIds: string[]) {
@@ -102,27 +106,52 @@ export async function exportChildChart(context: ActorContext, { id }: { id: stri
   });
 }
 
-export async function exportSessionCharts(context: ActorContext, { id }: { id: string }) {
+async function loadChartBatches(context: ActorContext, { id, startDate, endDate }: Session) {
+  const children = await selectSessionProfiles(context, id)
+    .select(['firstName', 'lastName'])
+    .where(
+      sql<boolean>`(
+        exists (select from clinic_visits where child_id = children.id and session_id = ${id})
+        or exists (
+          select from medication_orders
+          where child_id = children.id and end_date >= ${startDate} and start_date <= ${endDate}
+        )
+      )`,
+    )
+    .orderBy('searchName')
+    .orderBy('children.id')
+    .execute();
+  return chunk(children, CHARTS_PER_BATCH);
+}
+
+export async function listChartBatches(context: ActorContext, { id }: { id: string }) {
+  const batches = await loadChartBatches(context, await getSession(context, { id }));
+  const items = batches.map((children, batchIndex) => ({ batchIndex, childNames: children.map(getFullName) }));
+  return { items, nextCursor: null };
+}
+
+export async function exportSessionCharts(
+  context: ActorContext,
+  { id, batchIndex }: { id: string; batchIndex: number },
+) {
   const session = await getSession(context, { id });
-  const children = await selectSessionProfiles(context, id).execute();
+  const children = (await loadChartBatches(context, session))[batchIndex] ?? [];
   const charts = await loadCharts(
     context,
     children.map(({ childId }) => childId),
     [id],
     session.startDate,
   );
-  const content = charts
-    .filter(({ orders, visits }) => orders.length + visits.length > 0)
-    .flatMap((chart, index): Content[] => [
-      { text: chart.name, style: 'title', pageBreak: index > 0 ? 'before' : undefined },
-      { text: chart.birthText, style: 'soft' },
-      ...createChartContent(context, chart),
-    ]);
+  const content = charts.flatMap((chart, index): Content[] => [
+    { text: chart.name, style: 'title', pageBreak: index > 0 ? 'before' : undefined },
+    { text: chart.birthText, style: 'soft' },
+    ...createChartContent(context, chart),
+  ]);
   await recordAudit(context, { action: 'session.medicalChartsExported', subjectId: id });
   return renderPdf(context, {
     fileName: `${session.name} medical charts.pdf`,
     title: 'Medication charts and clinic visits',
     subtitle: `${session.name} · ${formatDateRange(session.startDate, session.endDate)} · Confidential`,
-    content: content.length > 0 ? content : ['No child in this session has an order or a clinic visit.'],
+    content: content.length > 0 ? content : ['There are no charts to print.'],
   });
 }

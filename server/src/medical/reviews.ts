@@ -1,4 +1,5 @@
 import type { medicalRoutes } from '@bunkbell/core/medical/routes';
+import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext } from '../platform/context';
@@ -14,7 +15,11 @@ interface RequestKey {
 }
 
 /** Resolves to false for a repeated decline. A second confirmation throws, because it would order the drug twice. */
-async function insertReview(context: ActorContext, key: RequestKey, declineReason: string | null): Promise<boolean> {
+async function insertReview(
+  context: ActorContext,
+  key: RequestKey,
+  decision: { lineId: string | null; declineReason: string | null },
+): Promise<boolean> {
   await lockChildren(context, [key.childId]);
   const { medications } = await loadProfile(context, key.childId);
   if (!medications?.some(({ id }) => id === key.requestId)) {
@@ -31,8 +36,8 @@ async function insertReview(context: ActorContext, key: RequestKey, declineReaso
       'A medic has already confirmed this medication. Check the child’s record.',
     );
   }
-  if (storedReview && declineReason) return false;
-  const review = { declineReason, at: getNow(context) };
+  if (storedReview && decision.declineReason) return false;
+  const review = { ...decision, at: getNow(context) };
   await context.db
     .insertInto('medicationReviews')
     .values({ ...key, ...review })
@@ -42,10 +47,13 @@ async function insertReview(context: ActorContext, key: RequestKey, declineReaso
 }
 
 /** Does nothing for an order that names no request. */
-export async function confirmMedication(context: ActorContext, key: Partial<RequestKey> & { childId: string }) {
-  const { childId, requestId, sessionId } = key;
+export async function confirmMedication(
+  context: ActorContext,
+  key: Partial<RequestKey> & { childId: string; lineId: string },
+) {
+  const { childId, lineId, requestId, sessionId } = key;
   if (!requestId || !sessionId) return;
-  await insertReview(context, { childId, requestId, sessionId }, null);
+  await insertReview(context, { childId, requestId, sessionId }, { lineId, declineReason: null });
   await notifyGuardians(context, [{ childId }]);
 }
 
@@ -55,7 +63,8 @@ export function declineMedication(
 ) {
   const { id: childId, requestId, sessionId, reason } = input;
   return runInTransaction(outerContext, async (context) => {
-    if (!(await insertReview(context, { childId, requestId, sessionId }, reason))) return {};
+    if (!(await insertReview(context, { childId, requestId, sessionId }, { lineId: null, declineReason: reason })))
+      return {};
     const content = {
       subject: 'The camp medic has left you a note',
       paragraphs: ['Please open your child’s medical details in Bunkbell to read it.'],
@@ -72,6 +81,12 @@ export async function listMedicationReviews(context: ActorContext, { id }: { id:
     .selectFrom('medicationReviews')
     .innerJoin('sessions', 'sessions.id', 'medicationReviews.sessionId')
     .select(['requestId', 'declineReason'])
+    .select(
+      sql<boolean>`exists (
+        select from medication_orders
+        where child_id = ${id} and line_id = medication_reviews.line_id and stop_reason is not null
+      )`.as('isStopped'),
+    )
     .where('childId', '=', id)
     .where('sessions.status', '<>', 'closed')
     .orderBy('at', 'desc')

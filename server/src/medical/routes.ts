@@ -1,6 +1,6 @@
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
 import { defineArea } from '../platform/area';
-import { exportChildChart, exportSessionCharts } from './export-charts';
+import { exportChildChart, exportSessionCharts, listChartBatches } from './export-charts';
 import { exportKitchenSheet } from './export-kitchen-sheet';
 import { listDoses } from './read-doses';
 import { getMedicalProfile } from './read-profile';
@@ -23,6 +23,7 @@ export const medicalArea = defineArea({
     markChangeSeen,
     setMustSeeMedic,
     exportChildChart,
+    listChartBatches,
     exportSessionCharts,
     exportKitchenSheet,
     createOrder,

@@ -9,6 +9,7 @@ import {
 } from '@bunkbell/core/medical/profile';
 import { uniqBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import { isGuardianOf } from '../platform/access/resources';
 import { recordAudit } from '../platform/audit';
 import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
 import { notifyGuardians } from '../platform/recipients';
@@ -59,7 +60,8 @@ export function buildProfileInsert(context: ActorContext, childId: string, input
   return buildProfileUpsert(context, childId, applyInput(INITIAL_ANSWERS, input), getNow(context));
 }
 
-async function isChildInSession(context: ActorContext, childId: string): Promise<boolean> {
+/** Tests guardianship and not the caller's scope, because a medic can also be the child's parent. */
+async function isOwnChildInSession(context: ActorContext, childId: string): Promise<boolean> {
   const registrations = await context.db
     .selectFrom('registrations')
     .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
@@ -67,6 +69,7 @@ async function isChildInSession(context: ActorContext, childId: string): Promise
     .where('childId', '=', childId)
     .where('registrations.status', 'in', ['submitted', 'accepted', 'checkedIn', 'checkedOut'])
     .where('sessions.status', '<>', 'closed')
+    .where(isGuardianOf(context.actor.userId, 'registrations.childId'))
     .execute();
   return registrations.some(
     ({ status, sessionStatus, startDate }) =>
@@ -77,7 +80,7 @@ async function isChildInSession(context: ActorContext, childId: string): Promise
 async function recordChange(context: ActorContext, stored: MedicalProfile, answers: MedicalAnswers, at: string) {
   const { childId } = stored;
   const { orgId, userId } = context.actor;
-  const isUnseen = context.scope === 'family' && (await isChildInSession(context, childId));
+  const isUnseen = await isOwnChildInSession(context, childId);
   const before = JSON.stringify(medicalAnswersSchema.parse(stored));
   await context.db
     .insertInto('medicalChanges')

@@ -7,6 +7,7 @@ import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
 import { ForbiddenError, RuleError } from '../platform/errors';
+import { notifyGuardians } from '../platform/recipients';
 import { selectOrders } from './read-doses';
 import { confirmMedication } from './reviews';
 
@@ -47,7 +48,7 @@ export function createOrder(outerContext: ActorContext, input: HandlerInput<type
       .returning(['id', 'childId'])
       .executeTakeFirst();
     if (insertedOrder) {
-      await confirmMedication(context, { childId: fields.childId, requestId, sessionId });
+      await confirmMedication(context, { childId: fields.childId, lineId: id, requestId, sessionId });
       await auditOrder(context, 'orderCreated', insertedOrder);
     }
     return lockOrder(context, id);
@@ -85,7 +86,7 @@ export function changeOrder(outerContext: ActorContext, input: HandlerInput<type
       .where('id', '=', id)
       .execute();
     await buildOrderInsert(context, replacement).execute();
-    await confirmMedication(context, { childId, requestId, sessionId });
+    await confirmMedication(context, { childId, lineId, requestId, sessionId });
     await auditOrder(context, 'orderChanged', replacement);
     return lockOrder(context, replacementId);
   });
@@ -101,6 +102,7 @@ export function stopOrder(outerContext: ActorContext, { id, reason }: HandlerInp
       .set({ endedAt: getNow(context), stopReason: reason, stoppedByUserId: context.actor.userId })
       .where('id', '=', id)
       .execute();
+    await notifyGuardians(context, [{ childId: order.childId }]);
     await auditOrder(context, 'orderStopped', order);
     return lockOrder(context, id);
   });

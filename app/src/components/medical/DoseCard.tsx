@@ -4,7 +4,7 @@ import { getOrderTitle } from '@bunkbell/core/medical/orders';
 import { getFullName } from '@bunkbell/core/registration/child';
 import { useStrings } from '../../i18n/useStrings';
 import { useMedicalRecorder } from '../../services/medical';
-import { Button, Card, Column, IconButton, joinDetails, Notice, Row, Text } from '../common';
+import { Button, Card, Column, IconButton, Notice, Row, Text } from '../common';
 import { ChildAvatar } from '../registration/ChildAvatar';
 import { DoseEntries, DoseStatePill, DoseSummary, type DoseProps } from './DoseParts';
 import type { DoseSelection } from './DoseSheet';
@@ -109,7 +109,7 @@ export function CompactDoseCard(props: DoseCardProps) {
             <PatientFlags patient={patient} />
           </Row>
           <Text variant="small" color="softText">
-            {joinDetails(getOrderTitle(dose.order), describeDueTime(dose))}
+            {[getOrderTitle(dose.order), describeDueTime(dose)].join('\n')}
           </Text>
           <DoseEntries dose={dose} />
         </Column>

@@ -48,9 +48,11 @@ function MedicationsQuestion({ bindField }: MedicalFieldsProps) {
   const t = useStrings('medical');
   const none = bindField('medical.hasNoMedications');
   const { value: medications, onChange, error } = bindField('medical.medications');
+  const addMedication = () => onChange([...medications, { drug: '', dose: '', instructions: '' }]);
   return (
     <QuestionCard
       question="medications"
+      onAdd={addMedication}
       isNone={none.value}
       hasContent={medications.length > 0}
       onNoneChange={none.onChange}
@@ -83,13 +85,7 @@ function MedicationsQuestion({ bindField }: MedicalFieldsProps) {
         </Column>
       ))}
       <FieldError message={error} />
-      <Button
-        compact
-        variant="secondary"
-        icon="add"
-        label={t('form.addMedicine')}
-        onPress={() => onChange([...medications, { drug: '', dose: '', instructions: '' }])}
-      />
+      <Button compact variant="secondary" icon="add" label={t('form.add.medications')} onPress={addMedication} />
     </QuestionCard>
   );
 }

@@ -1,10 +1,38 @@
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
 import type { Session } from '@bunkbell/core/sessions/schemas';
+import { uniq } from 'es-toolkit/array';
 import { useState } from 'react';
 import { useStrings } from '../../i18n/useStrings';
+import { useApiQuery } from '../../services/api-hooks';
 import { downloadFile } from '../../services/files';
 import { useSessions } from '../../services/sessions';
 import { Column, ListRow, Notice, QueryView, SelectField, Sheet } from '../common';
+
+function ChartBatches({ session: { id, name } }: { session: Session }) {
+  const t = useStrings('medical');
+  return (
+    <QueryView query={useApiQuery(medicalRoutes.listChartBatches, { id })}>
+      {({ items }) =>
+        items.map(({ batchIndex, childNames }) => (
+          <ListRow
+            key={batchIndex}
+            icon="document-text"
+            tone="good"
+            title={t('print.charts', { count: childNames.length })}
+            subtitle={uniq([childNames[0], childNames.at(-1)]).join(' – ')}
+            onPress={() =>
+              downloadFile(
+                medicalRoutes.exportSessionCharts,
+                { id, batchIndex },
+                t('print.chartsFile', { name, number: batchIndex + 1 }),
+              )
+            }
+          />
+        ))
+      }
+    </QueryView>
+  );
+}
 
 function SessionDocuments({ sessions }: { sessions: Session[] }) {
   const t = useStrings('medical');
@@ -29,13 +57,7 @@ function SessionDocuments({ sessions }: { sessions: Session[] }) {
         subtitle={t('print.kitchenHint')}
         onPress={() => downloadFile(medicalRoutes.exportKitchenSheet, { id }, t('print.kitchenFile', { name }))}
       />
-      <ListRow
-        icon="document-text"
-        tone="good"
-        title={t('print.charts')}
-        subtitle={t('print.chartsHint')}
-        onPress={() => downloadFile(medicalRoutes.exportSessionCharts, { id }, t('print.chartsFile', { name }))}
-      />
+      <ChartBatches session={session} />
     </Column>
   );
 }

@@ -1,8 +1,10 @@
 import type { MedicalQuestion } from '@bunkbell/core/medical/profile';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useStrings } from '../../i18n/useStrings';
 import type { Tone } from '../../theme/colors';
-import { Card, Chip, Column, IconTile, Row, Text, type IconName } from '../common';
+import { SPACING } from '../../theme/tokens';
+import { Button, Card, Chip, Column, IconTile, Row, Text, type IconName } from '../common';
 
 export const QUESTION_ICONS: Record<MedicalQuestion, { name: IconName; tone: Tone }> = {
   allergies: { name: 'flag', tone: 'danger' },
@@ -18,12 +20,20 @@ interface QuestionCardProps {
   /** Hides "None", so that one press cannot erase an answer. */
   hasContent: boolean;
   onNoneChange: (isNone: boolean) => void;
+  /** Runs when "Add" replaces "None". */
+  onAdd?: () => void;
   children: ReactNode;
 }
 
-export function QuestionCard({ question, isNone, hasContent, onNoneChange, children }: QuestionCardProps) {
+export function QuestionCard({ question, isNone, hasContent, onNoneChange, onAdd, children }: QuestionCardProps) {
   const t = useStrings('medical');
   const title = t(`questions.${question}`);
+
+  function startAnswer(): void {
+    onNoneChange(false);
+    onAdd?.();
+  }
+
   return (
     <Card role="group" aria-label={title}>
       <Row>
@@ -33,7 +43,22 @@ export function QuestionCard({ question, isNone, hasContent, onNoneChange, child
         </Column>
         {!hasContent && <Chip label={t('form.none')} isSelected={isNone} onPress={() => onNoneChange(!isNone)} />}
       </Row>
-      {!isNone && children}
+      {isNone ? (
+        <Row>
+          <Button
+            compact
+            variant="text"
+            icon="add"
+            label={t(`form.add.${question}`)}
+            onPress={startAnswer}
+            style={styles.addButton}
+          />
+        </Row>
+      ) : (
+        children
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { marginVertical: -SPACING.sm } });

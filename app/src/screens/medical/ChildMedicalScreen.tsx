@@ -1,6 +1,6 @@
+import type { RouteOutput } from '@bunkbell/core/common/route';
 import { getOrderTitle } from '@bunkbell/core/medical/orders';
 import type { MedicalProfile } from '@bunkbell/core/medical/profile';
-import type { MedicationReview } from '@bunkbell/core/medical/roster';
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
 import { getFullName } from '@bunkbell/core/registration/child';
 import { childRoutes } from '@bunkbell/core/registration/child-routes';
@@ -10,11 +10,14 @@ import { useStrings } from '../../i18n/useStrings';
 import { useScreenParams } from '../../navigation/navigate';
 import { useApiMutation, useApiQuery } from '../../services/api-hooks';
 
+type MedicationReview = RouteOutput<typeof medicalRoutes.listMedicationReviews>['items'][number];
+
 function ReviewPill({ review }: { review?: MedicationReview }) {
   const t = useStrings('medical');
   if (!review) return <Pill tone="info" icon="time" label={t('editor.requestStatus.waiting')} />;
   if (review.declineReason)
     return <Pill tone="danger" icon="close-circle" label={t('editor.requestStatus.declined')} />;
+  if (review.isStopped) return <Pill tone="warning" icon="hand-left" label={t('editor.requestStatus.stopped')} />;
   return <Pill tone="good" icon="checkmark-circle" label={t('editor.requestStatus.confirmed')} />;
 }
 

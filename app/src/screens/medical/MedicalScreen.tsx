@@ -3,7 +3,7 @@ import { buildRound } from '@bunkbell/core/medical/round';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useBandScanner } from '../../components/bands/useBandScanner';
-import { Button, ListScreen, Notice, PendingScreen, ProgressBar, Segmented } from '../../components/common';
+import { Button, ListScreen, Notice, PendingScreen, Segmented } from '../../components/common';
 import { DoseSheet, type DoseSelection } from '../../components/medical/DoseSheet';
 import { MedicalBanner } from '../../components/medical/MedicalBanner';
 import { useMedicalText } from '../../components/medical/useMedicalText';
@@ -15,6 +15,7 @@ import { getCorrectedNow, useNow } from '../../services/sync';
 import { listChangeEntries, listClinicEntries, listPrnEntries, listRoundEntries } from './medical-entries';
 import { MedicalEntryView } from './MedicalEntryView';
 import { NoSessionScreen } from './NoSessionScreen';
+import { RoundProgress } from './RoundProgress';
 
 const TABS = ['round', 'prn', 'clinic', 'changes'] as const;
 const EMPTY_ICONS = {
@@ -69,16 +70,7 @@ export default function MedicalScreen() {
         gradient="medical"
         title={t('title')}
         subtitle={progress && t('round.progress', { ...progress, time: formatTime(progress.dueAt) })}
-        hero={
-          progress && (
-            <ProgressBar
-              onGradient
-              label={t('round.progressLabel')}
-              value={progress.recordedCount}
-              total={progress.totalCount}
-            />
-          )
-        }
+        hero={progress && <RoundProgress {...progress} />}
         pinsHero
         actions={[
           scanner.action,

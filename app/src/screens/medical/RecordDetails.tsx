@@ -1,18 +1,9 @@
 import type { Patient } from '@bunkbell/core/medical/patients';
 import { describeAnswer, MEDICAL_QUESTIONS } from '@bunkbell/core/medical/profile';
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
-import {
-  CardList,
-  Checkbox,
-  IconButton,
-  joinDetails,
-  ListRow,
-  Section,
-  showErrorToast,
-  Text,
-} from '../../components/common';
+import { CardList, Checkbox, joinDetails, ListRow, Section, showErrorToast, Text } from '../../components/common';
 import { QUESTION_ICONS } from '../../components/medical/QuestionCard';
-import { callPhoneNumber } from '../../device/phone';
+import { CallButton } from '../../components/rollcall/CallButton';
 import { useStrings } from '../../i18n/useStrings';
 import { useSyncedMutation } from '../../services/medical';
 
@@ -52,16 +43,7 @@ export function RecordDetails({ patient }: { patient: Patient }) {
               key={index}
               title={name}
               subtitle={joinDetails(relationship, phone)}
-              controls={
-                phone ? (
-                  <IconButton
-                    variant="secondary"
-                    icon="call"
-                    label={t('record.call', { name })}
-                    onPress={() => callPhoneNumber(phone)}
-                  />
-                ) : null
-              }
+              controls={<CallButton person={{ name, phone }} />}
             />
           ))}
         </CardList>

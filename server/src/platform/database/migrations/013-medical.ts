@@ -36,7 +36,8 @@ create table medication_reviews (
   child_id uuid not null references children on delete cascade,
   session_id uuid not null references sessions on delete cascade,
   request_id uuid not null,
-  -- Null when the request was confirmed as an order.
+  -- The line of orders that confirms the request. Exactly one of these two columns is set.
+  line_id uuid,
   decline_reason text,
   at timestamptz not null,
   primary key (child_id, session_id, request_id)
