@@ -1,8 +1,8 @@
 import { organisationFieldsSchema, personNameSchema } from '@bunkbell/core/accounts/inputs';
 import { emailSchema } from '@bunkbell/core/common/fields';
 import { Command, InvalidArgumentError } from 'commander';
-import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
+import { sendOperatorInvite } from './accounts/invites';
 import { createOrganisation } from './accounts/organisation';
 import { createSmtpMailGateway } from './gateways/smtp-mail-gateway';
 import { runInTransaction, type Context } from './platform/context';
@@ -29,15 +29,21 @@ function createOptionParser(schema: z.ZodType<string>) {
   };
 }
 
-/** Sends the only mail of a new organisation now, since no server may be running. Returns the SMTP error, if any. */
-async function deliverInviteMail(context: Context, orgId: string): Promise<string | null> {
-  const mailQuery = context.db.selectFrom('mails').select(['id', 'error']).where('orgId', '=', orgId);
+/** Sends the mail just queued for `email`, since no server may be running. Returns the SMTP error, if any. */
+async function deliverLatestMail(context: Context, email: string): Promise<string | null> {
+  const mailQuery = context.db
+    .selectFrom('mails')
+    .innerJoin('users', 'users.id', 'mails.userId')
+    .select(['mails.id', 'mails.error'])
+    .where('users.email', '=', email)
+    .orderBy('mails.createdAt', 'desc');
   const { id: mailId } = await mailQuery.executeTakeFirstOrThrow();
   await deliverMailJob.run(context, { mailId }, { isLast: true });
   return (await mailQuery.executeTakeFirstOrThrow()).error;
 }
 
-async function runCreateOrganisation({ adminName, adminEmail, ...fields }: CreateOrganisationOptions): Promise<void> {
+/** Runs `createInviteUrl`, then mails and prints the link. */
+async function runInviteCommand(email: string, createInviteUrl: (context: Context) => Promise<string>): Promise<void> {
   const settings = readServerSettings(process.env);
   const mail = createSmtpMailGateway(settings.SMTP_URL, settings.MAIL_FROM);
   const { context: outerContext, closeContext } = await openContext({
@@ -48,14 +54,11 @@ async function runCreateOrganisation({ adminName, adminEmail, ...fields }: Creat
     log: createLogger('error'),
   });
   // The mail is sent before the commit, so that the worker of a running server does not send it too.
-  const { inviteUrl, mailError } = await runInTransaction(outerContext, async (context) => {
-    const id = randomUUID();
-    return {
-      inviteUrl: await createOrganisation(context, { ...fields, id }, { name: adminName, email: adminEmail }),
-      mailError: await deliverInviteMail(context, id),
-    };
-  });
-  console.log(`Created ${fields.name}. Invite link for ${adminEmail}:\n${inviteUrl}`);
+  const { inviteUrl, mailError } = await runInTransaction(outerContext, async (context) => ({
+    inviteUrl: await createInviteUrl(context),
+    mailError: await deliverLatestMail(context, email),
+  }));
+  console.log(`Invite link for ${email}:\n${inviteUrl}`);
   if (mailError) console.error(`The invite could not be mailed, so pass the link on. Check SMTP_URL: ${mailError}`);
   mail.close();
   await closeContext();
@@ -71,7 +74,14 @@ program
   .requiredOption('--timezone <zone>', 'an IANA time zone, such as Europe/London', createOptionParser(shape.timezone))
   .requiredOption('--admin-name <name>', 'the first user’s name', createOptionParser(personNameSchema))
   .requiredOption('--admin-email <email>', 'the first user’s email', createOptionParser(emailSchema))
-  .action(runCreateOrganisation);
+  .action(({ adminName: name, adminEmail: email, ...fields }: CreateOrganisationOptions) =>
+    runInviteCommand(email, (context) => createOrganisation(context, fields, { name, email })),
+  );
+program
+  .command('resend-invite')
+  .description('Replace an invite, such as a first admin’s that has expired, and print the new link.')
+  .requiredOption('--email <email>', 'the invited user’s email', createOptionParser(emailSchema))
+  .action(({ email }: { email: string }) => runInviteCommand(email, (context) => sendOperatorInvite(context, email)));
 
 await program
   .parseAsync()

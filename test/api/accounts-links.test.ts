@@ -1,4 +1,5 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
+import { sendOperatorInvite } from '@bunkbell/server/accounts/invites';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import {
@@ -100,6 +101,20 @@ describe('invites', () => {
 
     expect(await readMails(server, person.email)).toHaveLength(2);
     expect((await acceptInvite(await readLinkToken(server, person.email))).status).toBe(200);
+  });
+
+  test('inviting the same email again replaces its roles', async () => {
+    expect((await invitePerson(server, camp.admin, { email: person.email, roles: ['staff'] })).roles).toEqual([
+      'staff',
+    ]);
+  });
+
+  test('the operator can replace an expired invite', async () => {
+    server.clock.advanceTime(15 * 24 * HOUR_MS);
+
+    const inviteUrl = await sendOperatorInvite(server.context, person.email);
+
+    expect((await acceptInvite(new URL(inviteUrl).searchParams.get('token'))).status).toBe(200);
   });
 
   test('a reminder goes to the organisation’s invited people only', async () => {

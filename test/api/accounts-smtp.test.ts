@@ -69,19 +69,8 @@ test('an invite that the mail server refuses shows as undelivered', async () => 
 });
 
 describe.concurrent('create-organisation', () => {
-  function runCreateOrganisation(adminEmail, timezone = 'Europe/London') {
-    const options = [
-      '--name',
-      'Pine Camp',
-      '--currency',
-      'GBP',
-      '--timezone',
-      timezone,
-      '--admin-name',
-      'Ada',
-      '--admin-email',
-      adminEmail,
-    ];
+  function runCreateOrganisation(adminEmail) {
+    const options = `--name Pine --currency GBP --timezone Europe/London --admin-name Ada --admin-email ${adminEmail}`;
     const settings = {
       DATABASE_URL: getDatabaseUrl(server.databaseName),
       PUBLIC_URL: server.url,
@@ -90,7 +79,7 @@ describe.concurrent('create-organisation', () => {
     };
     return promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', 'server/src/admin.ts', 'create-organisation', ...options],
+      ['--import', 'tsx', 'server/src/admin.ts', 'create-organisation', ...options.split(' ')],
       {
         env: { ...process.env, ...settings },
       },

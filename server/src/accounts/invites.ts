@@ -7,9 +7,10 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
-import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { getAppUrl, getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { queueMails } from '../platform/mail/queue-mail';
+import { setRoles } from './access-changes';
 import { issueLinks, revokeLinks } from './links';
 import { composeInviteMail } from './mails';
 import { getOrganisation } from './profile';
@@ -108,6 +109,19 @@ export function sendInvites(
   });
 }
 
+/** Invites the user of `email` on the operator's behalf, and returns the invite's URL. */
+export async function sendOperatorInvite(context: Context, email: string): Promise<string> {
+  const user = await context.db
+    .selectFrom('users')
+    .select(['id', 'orgId'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const result =
+    user && (await sendInvites({ ...context, actor: { orgId: user.orgId, userId: null } }, { userIds: [user.id] }));
+  if (!result?.invites[0]) throw new RuleError('no_pending_invite', `${email} has no pending invite.`);
+  return getAppUrl(context, result.invites[0].screenPath);
+}
+
 export async function sendPendingInvites(
   context: ActorContext,
   { id, status }: HandlerInput<typeof accountsRoutes.sendPendingInvites>,
@@ -128,6 +142,13 @@ export function createInvite(
   return runInTransaction(outerContext, async (context) => {
     const [user] = await upsertInvitees(context, [invitee], roles);
     if (!user) throw new EmailTakenError();
+    // Replaces the roles of an earlier invite, which may have been a mistake.
+    const person = await getUser(context, user);
+    await setRoles(
+      context,
+      person,
+      person.children.length > 0 && person.roles.includes('parent') ? [...roles, 'parent'] : roles,
+    );
     await sendInvites(context, { id: invitee.id, userIds: [user.id] });
     return getUser(context, user);
   });

@@ -6,10 +6,10 @@ import { DOCUMENT_LOCALE } from '@bunkbell/core/common/date-format';
 import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
-import { getAppUrl, getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { BadInputError, RuleError } from '../platform/errors';
 import { publishEvent } from '../platform/realtime/publish';
-import { EmailTakenError, sendInvites, upsertInvitees } from './invites';
+import { EmailTakenError, sendOperatorInvite, upsertInvitees } from './invites';
 import { getOrganisation } from './profile';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
@@ -43,9 +43,8 @@ export function createOrganisation(
     const context = { ...transactionContext, actor: { orgId, userId: null } };
     await recordAudit(context, { action: 'organisation.created', subjectId: orgId });
     const users = await upsertInvitees(context, [admin], ['coordinator', 'admin']);
-    const { invites } = await sendInvites(context, { userIds: users.map(({ id }) => id) });
-    if (!invites[0]) throw new EmailTakenError();
-    return getAppUrl(context, invites[0].screenPath);
+    if (users.length === 0) throw new EmailTakenError();
+    return sendOperatorInvite(context, admin.email);
   });
 }
 

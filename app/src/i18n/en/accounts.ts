@@ -124,7 +124,7 @@ export default {
     skipped_other: 'These addresses already have an account, so they weren’t invited:',
   },
   person: {
-    title: 'Person',
+    title: 'Profile',
     lastActive: 'Last active',
     invitedAt: 'Invited',
     notices: {

@@ -2,6 +2,7 @@ import { inviteSchema } from '@bunkbell/core/accounts/inputs';
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import type { Person } from '@bunkbell/core/accounts/schemas';
 import { AccountStatusPill } from '../../components/accounts/AccountStatusPill';
+import { describeRoles } from '../../components/accounts/describe-person';
 import { GuardiansCard } from '../../components/accounts/GuardiansCard';
 import {
   Button,
@@ -58,6 +59,7 @@ export default function PersonScreen() {
   return (
     <Screen
       title={t('person.title')}
+      subtitle={describeRoles(person.roles)}
       hero={
         <UserSummary user={person}>
           <AccountStatusPill person={person} />
