@@ -120,7 +120,11 @@ export async function getStay(context: ActorContext, { id }: { id: string }): Pr
   const collections = await context.db
     .selectFrom('collections')
     .innerJoin('users', 'users.id', 'collections.releasedBy')
-    .select(['collections.id', 'collectorName', 'reason', 'at', 'users.name as releasedByName'])
+    .select(['collections.id', 'collectorName', 'at', 'users.name as releasedByName'])
+    // A reason can quote the release restriction, so it is withheld from guardians too.
+    .select(
+      sql<string | null>`case when not ${isGuardianOf(context.actor.userId, 'childId')} then reason end`.as('reason'),
+    )
     .where('childId', '=', stay.child.id)
     .where('registrationId', '=', id)
     .orderBy('collections.id', 'desc')

@@ -6,7 +6,7 @@ import { loadCameraModule, requestCameraPermission } from '../../services/bands-
 import { useDisplayStore } from '../../store/display-store';
 import { createStyles } from '../../theme/theme';
 import { RADII, SPACING } from '../../theme/tokens';
-import { Column, IconButton, Notice, showErrorToast, Text } from '../common';
+import { Button, Column, IconButton, Notice, showErrorToast, Text } from '../common';
 
 const QrCamera = lazy(loadCameraModule);
 
@@ -39,8 +39,12 @@ export function QrScanner({ hasPermission, onReading }: QrScannerProps) {
             />
           </Suspense>
         )}
-        <View style={styles.frame} />
-        {!isSilentMode && (
+        {hasPermission ? (
+          <View style={styles.frame} />
+        ) : (
+          <Button variant="accent" label={t('scan.allowCamera')} onPress={requestCameraPermission} />
+        )}
+        {hasPermission && !isSilentMode && (
           <View style={styles.torch}>
             <IconButton
               variant={isTorchOn ? 'accent' : 'outline'}

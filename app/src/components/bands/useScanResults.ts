@@ -1,4 +1,5 @@
 import type { BandReading } from '@bunkbell/core/bands/band-content';
+import { createRepeatFilter } from '@bunkbell/core/bands/repeat-filter';
 import { getFullName } from '@bunkbell/core/registration/child';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
@@ -7,9 +8,6 @@ import { playHaptic } from '../../device/haptics';
 import { useStrings } from '../../i18n/useStrings';
 import { identifyChild, type SessionChild } from '../../services/bands';
 import type { ScanFeedback, ScanRequest } from './scan-feedback';
-
-// A band that stays in range is reported again and again.
-const REPEAT_WINDOW_MS = 3000;
 
 export interface ScanResult extends ScanFeedback {
   title: string;
@@ -20,7 +18,7 @@ export interface ScanResult extends ScanFeedback {
 export function useScanResults({ sessionId, isContinuous, onScan }: ScanRequest, onFinish: () => void) {
   const t = useStrings('bands');
   const [result, setResult] = useState<ScanResult>();
-  const lastReadTimesRef = useRef(new Map<string, number>());
+  const [recordReading] = useState(createRepeatFilter);
   // State alone would let a second code in the same camera frame through.
   const isBusyRef = useRef(false);
 
@@ -50,16 +48,16 @@ export function useScanResults({ sessionId, isContinuous, onScan }: ScanRequest,
     }
   }
 
-  function isRepeat({ bandId, childId }: BandReading): boolean {
-    const readingKey = `${bandId} ${childId}`;
-    const lastReadTime = lastReadTimesRef.current.get(readingKey) ?? -Infinity;
-    lastReadTimesRef.current.set(readingKey, performance.now());
-    return performance.now() - lastReadTime < REPEAT_WINDOW_MS;
-  }
-
   async function handleReading(reading: BandReading): Promise<string | undefined> {
-    if (isBusyRef.current || isRepeat(reading)) return undefined;
     const match = identifyChild(reading, sessionId);
+    // With the child in the key, a band that stays in view counts as new once its link has synced.
+    const readingKey = `${reading.bandId} ${match?.child.id}`;
+    if (isBusyRef.current) {
+      // Keeps the band in question from being asked about again straight after Cancel.
+      if (match?.child.id === result?.child?.id) recordReading(readingKey, performance.now());
+      return undefined;
+    }
+    if (!recordReading(readingKey, performance.now())) return undefined;
     if (!match) return showResult({ tone: 'danger', title: t('scan.unknown'), message: t('scan.unknownText') });
     if (!sessionId || match.child.sessionId === sessionId) return runHandler(match.child, onScan);
     const message = t('scan.otherSession', { session: match.roster.session.name });

@@ -38,6 +38,7 @@ export default {
     cameraMode: 'QR code',
     tagPrompt: 'Hold a band to the top of the phone',
     cameraPrompt: 'Point the camera at the band’s code',
+    allowCamera: 'Allow the camera',
     restart: 'Scan again',
     tagFailed: 'The NFC reader stopped.',
     cameraFailed: 'The camera didn’t start. Close other apps that use it.',

@@ -38,7 +38,7 @@ export function ReadinessList({ stay }: { stay: StayDetail }) {
 
   function openAllocations(): void {
     selectOfficeSession(stay.sessionId);
-    openScreen('Manage');
+    openScreen('Allocations');
   }
   const allocationProps = { missingText: t('stay.unallocated'), onAdd: isCoordinator && openAllocations };
 

@@ -28,7 +28,7 @@ function StayNotice({ stay, session }: { stay: StayDetail; session: DeskSession 
     );
   }
   if (stay.status === 'submitted') {
-    const openRegistration = () => openScreen('Manage');
+    const openRegistration = () => openScreen('RegistrationDetail', { registrationId: stay.id });
     return (
       <Notice
         tone="danger"

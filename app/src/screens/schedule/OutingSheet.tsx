@@ -5,7 +5,9 @@ import { useClientId } from '../../hooks/useClientId';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useForm } from '../../hooks/useForm';
 import { useStrings } from '../../i18n/useStrings';
+import { openScreen } from '../../navigation/navigate';
 import { useApiMutation } from '../../services/api-hooks';
+import { selectOfficeSession } from '../../services/sessions';
 import { EntrySheet } from './EntrySheet';
 import type { ScheduledOuting, ScheduleSheetProps } from './schedule-entry';
 import { useWallClockPeriod } from './useWallClockPeriod';
@@ -42,6 +44,11 @@ export function OutingSheet({ session, date, schedule: { groups, staff }, outing
   const { groupId, leaderId } = form.values;
   const place = useDebouncedValue(form.values.place);
 
+  function openGroups(): void {
+    selectOfficeSession(session.id);
+    openScreen('Groups');
+  }
+
   function selectGroup(selectedId: string): void {
     const getLeaderId = (searchedId: string) => groups.find((group) => group.id === searchedId)?.leaderId ?? '';
     const isLeaderChosen = leaderId !== '' && leaderId !== getLeaderId(groupId);
@@ -57,7 +64,7 @@ export function OutingSheet({ session, date, schedule: { groups, staff }, outing
       deletion={outing && { name: outing.title, deleteEntry: () => deleteOuting({ id }) }}
       onClose={onClose}
     >
-      {groups.length === 0 && <Notice tone="warning" text={t('outings.needsGroups')} />}
+      {groups.length === 0 && <Notice tone="warning" text={t('outings.needsGroups')} onPress={openGroups} />}
       <TextField label={t('outings.name')} {...form.bindField('title')} />
       <TextField label={t('outings.place')} icon="location-outline" {...form.bindField('place')} />
       <TileGrid minTileWidth={150}>
