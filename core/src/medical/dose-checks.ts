@@ -1,4 +1,4 @@
-import { groupBy, sortBy } from 'es-toolkit/array';
+import { groupBy, sortBy, uniqBy } from 'es-toolkit/array';
 import { countMinutesOverdue, getDoseState, isDoseLate, listGivenRecords, type Dose } from './doses';
 import { getOccurredAt, type DoseRecord } from './facts';
 import { countMinutesBetween, MINUTES_PER_DAY } from './instants';
@@ -6,7 +6,7 @@ import type { MedicationOrder } from './orders';
 
 /** A dose may be given this long before it is due without a warning. */
 export const EARLY_TOLERANCE_MINUTES = 30;
-/** Applies to the warning before a dose whose order sets no minimum interval. */
+/** Doses of one line that are closer than this are suspect, where the order sets no interval of its own. */
 const DEFAULT_MIN_INTERVAL_HOURS = 2;
 
 export interface MedicDevice {
@@ -18,7 +18,7 @@ export type GiveWarning =
   { kind: 'orderEnded' | 'early' } | { kind: 'tooSoon'; lastGivenAt: string } | { kind: 'tooMany'; givenCount: number };
 
 export interface DoseAlert {
-  kind: 'doubleDose' | 'givenOverridden' | 'tooSoon' | 'tooMany';
+  kind: 'doubleDose' | 'givenOverridden' | 'orderEnded' | 'tooSoon' | 'tooMany';
   dose: Dose;
   /** The records that together raise the alert. */
   records: DoseRecord[];
@@ -76,17 +76,35 @@ function findLimitBreach(order: MedicationOrder, record: DoseRecord, earlierReco
   return exceedsLimit ? { kind: 'tooMany' as const, records: [...dayRecords, record] } : undefined;
 }
 
-function listLimitAlerts(lineDoses: Dose[]): DoseAlert[] {
-  if (!lineDoses.some(({ order }) => order.prn)) return [];
+/** Catches a medic who was offline while another changed or stopped the order. */
+function findOrderChangeConflict(order: MedicationOrder, record: DoseRecord, earlierRecords: DoseRecord[]) {
+  const givenAt = getOccurredAt(record);
+  const otherOrderRecords = order.prn ? [] : earlierRecords.filter(({ orderId }) => orderId !== record.orderId);
+  const recentRecords = filterWithinMinutes(otherOrderRecords, givenAt, DEFAULT_MIN_INTERVAL_HOURS * 60);
+  if (recentRecords.length > 0) return { kind: 'doubleDose' as const, records: [...recentRecords, record] };
+  const wasOrderEnded = record.orderId === order.id && order.endedAt !== null && order.endedAt < givenAt;
+  return wasOrderEnded ? { kind: 'orderEnded' as const, records: [record] } : undefined;
+}
+
+function listLineAlerts(lineDoses: Dose[]): DoseAlert[] {
+  if (!lineDoses.some(({ order }) => order.prn || order.endedAt)) return [];
   const givenRecords = listLineGivenRecords(lineDoses);
   return lineDoses.flatMap((dose) => {
     const [record] = listGivenRecords(dose);
-    if (!record || !dose.order.prn) return [];
-    const breach = findLimitBreach(dose.order, record, givenRecords.slice(0, givenRecords.indexOf(record)));
-    return breach ? [{ ...breach, dose }] : [];
+    if (!record) return [];
+    const earlierRecords = givenRecords.slice(0, givenRecords.indexOf(record));
+    const finding =
+      (dose.order.prn && findLimitBreach(dose.order, record, earlierRecords)) ||
+      findOrderChangeConflict(dose.order, record, earlierRecords);
+    return finding ? [{ ...finding, dose }] : [];
   });
 }
 
+export function getAlertKey({ kind, dose }: DoseAlert): string {
+  return `${kind}/${dose.key}`;
+}
+
 export function listDoseAlerts(doses: readonly Dose[]): DoseAlert[] {
-  return [...doses.flatMap(listConflictAlerts), ...Object.values(groupDosesByLine(doses)).flatMap(listLimitAlerts)];
+  const lineAlerts = Object.values(groupDosesByLine(doses)).flatMap(listLineAlerts);
+  return uniqBy([...doses.flatMap(listConflictAlerts), ...lineAlerts], getAlertKey);
 }

@@ -65,6 +65,22 @@ test('one dose given under an order and under its replacement is a double dose',
   expect(listKinds(listDoseAlerts(buildDoses([order, { ...order, id: 'second' }], records)))).toEqual(['doubleDose']);
 });
 
+test('an 08:00 dose given offline and given again at its new time is a double dose', () => {
+  const orders = [
+    { ...order, endedAt: getInstant('08:20') },
+    { ...order, id: 'second' },
+  ];
+  const records = [buildRecord('08:05'), buildRecord('09:00', { orderId: 'second', dueAt: getInstant('09:00') })];
+
+  expect(listKinds(listDoseAlerts(buildDoses(orders, records)))).toEqual(['doubleDose']);
+});
+
+test('a dose given offline after its order was stopped raises an alert', () => {
+  const doses = buildDoses([{ ...order, endedAt: getInstant('07:00'), dueInstants: [] }], [buildRecord('08:05')]);
+
+  expect(listKinds(listDoseAlerts(doses))).toEqual(['orderEnded']);
+});
+
 test('a dose that is refused and then given raises no alert', () => {
   const records = [buildRecord('08:05', { outcome: 'refused' }), buildRecord('08:20')];
 

@@ -2,6 +2,7 @@ import { getDoseState } from '@bunkbell/core/medical/doses';
 import type { DoseOutcome } from '@bunkbell/core/medical/facts';
 import { getOrderTitle } from '@bunkbell/core/medical/orders';
 import { getFullName } from '@bunkbell/core/registration/child';
+import { StyleSheet } from 'react-native';
 import { useStrings } from '../../i18n/useStrings';
 import { useMedicalRecorder } from '../../services/medical';
 import { Button, Card, Column, IconButton, Notice, Row, Text } from '../common';
@@ -54,17 +55,20 @@ function DoseActions({ patient, dose, onSelect }: DoseCardProps) {
   if (!dose.dueAt) return <Button {...giveProps} onPress={() => openSheet('given')} />;
   return (
     <Row wrap gap="sm">
-      <Button {...giveProps} onPress={giveDose} />
-      {(['refused', 'missed'] as const).map((outcome) => (
-        <Button
-          key={outcome}
-          compact
-          variant="outline"
-          label={t(`states.${outcome}`)}
-          accessibilityLabel={t('dose.outcomeFor', { ...subject, outcome: t(`states.${outcome}`) })}
-          onPress={() => openSheet(outcome)}
-        />
-      ))}
+      <Button {...giveProps} onPress={giveDose} style={styles.give} />
+      <Row wrap gap="sm" style={styles.otherOutcomes}>
+        {(['refused', 'missed'] as const).map((outcome) => (
+          <Button
+            key={outcome}
+            grow
+            compact
+            variant="outline"
+            label={t(`states.${outcome}`)}
+            accessibilityLabel={t('dose.outcomeFor', { ...subject, outcome: t(`states.${outcome}`) })}
+            onPress={() => openSheet(outcome)}
+          />
+        ))}
+      </Row>
     </Row>
   );
 }
@@ -119,3 +123,6 @@ export function CompactDoseCard(props: DoseCardProps) {
     </Card>
   );
 }
+
+// Refused and Missed wrap as a pair on a narrow screen.
+const styles = StyleSheet.create({ give: { flexGrow: 8 }, otherOutcomes: { flexGrow: 1, maxWidth: '100%' } });

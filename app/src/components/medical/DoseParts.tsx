@@ -2,6 +2,7 @@ import { getDoseState, isDoseLate, type Dose, type DoseState } from '@bunkbell/c
 import { getOccurredAt, type DoseRecord } from '@bunkbell/core/medical/facts';
 import { getOrderTitle } from '@bunkbell/core/medical/orders';
 import type { Patient } from '@bunkbell/core/medical/patients';
+import { StyleSheet } from 'react-native';
 import { useStrings } from '../../i18n/useStrings';
 import { useIsUnsent } from '../../services/medical';
 import type { Tone } from '../../theme/colors';
@@ -36,7 +37,7 @@ export function DoseSummary({ patient, dose, now }: DoseProps) {
   const instructions = describeInstructions(dose.order);
   return (
     <Column gap="none">
-      <Row gap="sm" justify="space-between">
+      <Row wrap gap="sm" style={styles.title}>
         <Text variant="heading">{getOrderTitle(dose.order)}</Text>
         <DoseStatePill dose={dose} now={now} />
       </Row>
@@ -76,3 +77,5 @@ function DoseEntry({ dose, record }: { dose: Dose; record: DoseRecord }) {
 export function DoseEntries({ dose, records = dose.records }: { dose: Dose; records?: DoseRecord[] }) {
   return records.map((record) => <DoseEntry key={record.id} dose={dose} record={record} />);
 }
+
+const styles = StyleSheet.create({ title: { rowGap: 0 } });

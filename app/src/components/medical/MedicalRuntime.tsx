@@ -1,3 +1,4 @@
+import { getAlertKey } from '@bunkbell/core/medical/dose-checks';
 import { getDoseState, getReminderKind } from '@bunkbell/core/medical/doses';
 import { listOpenRequests, listUnseenChanges } from '@bunkbell/core/medical/patients';
 import { buildRound } from '@bunkbell/core/medical/round';
@@ -50,7 +51,7 @@ export default function MedicalRuntime() {
   useAnnouncement('change', loadedPatients && changes.map(({ id }) => id));
   useAnnouncement('late', loadedPatients && lateDoses.map(({ key }) => key));
   useAnnouncement('missed', loadedPatients && round.missed.map(({ key }) => key));
-  useAnnouncement('alert', loadedPatients && alerts.map(({ kind, dose }) => `${kind}/${dose.key}`));
+  useAnnouncement('alert', loadedPatients && alerts.map(getAlertKey));
 
   const dueCount = round.due.filter((dose) => getDoseState(dose, now) === 'due').length;
   const requestCount = patients.flatMap(listOpenRequests).length;

@@ -131,6 +131,7 @@ export default {
   },
   alerts: {
     doubleDose: 'Given more than once',
+    orderEnded: 'Given after its order was changed or stopped',
     givenOverridden: 'Given, then recorded differently',
     tooSoon: 'Given sooner than the order allows',
     tooMany: 'Given more often than the order allows',

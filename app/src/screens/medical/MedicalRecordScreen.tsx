@@ -1,3 +1,4 @@
+import { getAlertKey } from '@bunkbell/core/medical/dose-checks';
 import { listPatientDoses, listUnseenChanges, type Patient } from '@bunkbell/core/medical/patients';
 import { buildRound } from '@bunkbell/core/medical/round';
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
@@ -84,7 +85,7 @@ function MedicalRecord({ patient }: { patient: Patient }) {
       }
     >
       {patient.alerts.map((alert) => (
-        <AlertCard key={`${alert.kind}/${alert.dose.key}`} hidesPatient patient={patient} alert={alert} />
+        <AlertCard key={getAlertKey(alert)} hidesPatient patient={patient} alert={alert} />
       ))}
       {due.map((dose) => (
         <DoseCard key={dose.key} hidesPatient dose={dose} {...doseProps} />

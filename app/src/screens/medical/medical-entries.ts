@@ -1,4 +1,4 @@
-import type { DoseAlert } from '@bunkbell/core/medical/dose-checks';
+import { getAlertKey, type DoseAlert } from '@bunkbell/core/medical/dose-checks';
 import type { Dose } from '@bunkbell/core/medical/doses';
 import { getOccurredAt, listCurrentVisits, type ClinicVisit } from '@bunkbell/core/medical/facts';
 import {
@@ -35,7 +35,7 @@ export function listRoundEntries(patients: Patient[], round: Round): MedicalEntr
       return patient ? { type, key: dose.key, patient, dose } : [];
     });
   const alerts = patients.flatMap((patient) =>
-    patient.alerts.map((alert) => ({ type: 'alert' as const, key: `${alert.kind}/${alert.dose.key}`, patient, alert })),
+    patient.alerts.map((alert) => ({ type: 'alert' as const, key: getAlertKey(alert), patient, alert })),
   );
   return [
     ...alerts,
