@@ -1,4 +1,5 @@
 import { billingRoutes } from '@bunkbell/core/billing/routes';
+import { addCharges } from '@bunkbell/server/billing/charges';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { createBilledCamp } from '../support/billing';
@@ -140,6 +141,18 @@ test('receipts are numbered without gaps and mailed, and a decline gets none', a
   for (const amountMinor of [1000, 1300, 2000]) await camp.createPayment(amountMinor);
 
   expect(await camp.listMailSubjects()).toEqual(['Receipt 1001: £10.00 received', 'Receipt 1002: £20.00 received']);
+});
+
+test('simultaneous payments for different children get consecutive receipt numbers', async () => {
+  const camp = await createBilledCamp(server);
+  const registrationIds = (await camp.addChildren(5, { session: camp.session })).map((child) => child.registrationId);
+  await addCharges(server.context, registrationIds);
+
+  const payments = await Promise.all(
+    registrationIds.map((registrationId) => camp.createPayment(100, { registrationId })),
+  );
+
+  expect(payments.map((payment) => payment.receiptNumber).sort()).toEqual([1001, 1002, 1003, 1004, 1005]);
 });
 
 test('without a provider, a payment is refused and leaves nothing pending', async () => {

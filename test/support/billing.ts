@@ -33,8 +33,11 @@ export async function createBilledCamp(server, feeMinor = 30_000, options = {}) 
       return (await query.orderBy('sequenceNumber').execute()).map((line) => line.amountMinor);
     },
     async listMailSubjects() {
-      const query = server.db.selectFrom('mails').select('content').where('userId', '=', camp.parent.id);
-      return (await query.orderBy('createdAt').execute()).map((mail) => mail.content.subject);
+      await server.runJobs();
+      return server.inbox.mails
+        .filter((mail) => mail.to === camp.parent.email)
+        .map((mail) => mail.subject)
+        .sort();
     },
   };
 }

@@ -1,7 +1,8 @@
+import type { BalanceFacts } from '@bunkbell/core/billing/balance-state';
 import type { BalanceSummary } from '@bunkbell/core/billing/balances';
 import { sql, type Expression } from 'kysely';
 import { getToday, type ActorContext, type Context } from '../platform/context';
-import { buildHasPendingPaymentSql } from './charges';
+import { buildBalanceSql, buildHasPendingPaymentSql } from './charges';
 
 type LineTotals = Pick<BalanceSummary, 'chargedMinor' | 'paidMinor' | 'balanceMinor' | 'overdueMinor' | 'dueDate'>;
 
@@ -19,10 +20,10 @@ export function joinLineTotals(context: Context, today: string | Expression<stri
     select balance_minor, paid_minor, balance_minor + paid_minor as charged_minor,
       greatest(0, balance_minor - upcoming_minor) as overdue_minor, ${EARLIEST_UNPAID_DUE_DATE} as due_date
     from (
-      select coalesce(sum(amount_minor), 0) as balance_minor,
-        coalesce(-sum(amount_minor) filter (where kind in ('payment', 'refund')), 0) as paid_minor,
+      select coalesce(sum(amount_minor), 0)::bigint as balance_minor,
+        coalesce(-sum(amount_minor) filter (where kind in ('payment', 'refund')), 0)::bigint as paid_minor,
         coalesce(sum(amount_minor) filter (where kind in ('fee', 'extra') and (due_date < ${today}) is not true), 0)
-          as upcoming_minor
+          ::bigint as upcoming_minor
       from line_items where registration_id = registrations.id
     ) as sums
   )`;
@@ -56,6 +57,19 @@ export function selectBalanceSummaries(context: Context, today: string | Express
 export function readBalanceSummary(context: ActorContext, registrationId: string): Promise<BalanceSummary> {
   return selectBalanceSummaries(context, getToday(context))
     .where('registrations.id', '=', registrationId)
+    .executeTakeFirstOrThrow();
+}
+
+/** The part of a summary that a payment's checks need, from a much cheaper query. */
+export function readBalanceFacts(context: Context, registrationId: string): Promise<BalanceFacts> {
+  return context.db
+    .selectFrom('registrations')
+    .select([
+      'status',
+      buildBalanceSql('registrations.id').as('balanceMinor'),
+      buildHasPendingPaymentSql('registrations.id').as('hasPendingPayment'),
+    ])
+    .where('id', '=', registrationId)
     .executeTakeFirstOrThrow();
 }
 

@@ -1,4 +1,4 @@
-import type { BalanceSummary } from '@bunkbell/core/billing/balances';
+import type { BalanceFacts } from '@bunkbell/core/billing/balance-state';
 import { formatMoney } from '@bunkbell/core/billing/money';
 import { getPaymentAmountError } from '@bunkbell/core/billing/payment-rules';
 import type { Payment } from '@bunkbell/core/billing/payments';
@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { getAppUrl, runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
-import { readBalanceSummary } from './balance-queries';
+import { readBalanceFacts } from './balance-queries';
 import { AmountError, assertHasPlace, assertNoPendingPayment } from './guards';
 import { lockRegistration } from './locks';
 import { submitToProvider } from './provider-sync';
@@ -15,10 +15,10 @@ import { isRepeatedPayment, readPayment } from './read-payments';
 import { insertCompletedPayment, insertPendingPayment } from './settle-payment';
 
 /** Locks a registration that can take a payment, and returns its balance. Returns null if payment `id` already exists. */
-async function beginPayment(context: ActorContext, id: string, registrationId: string): Promise<BalanceSummary | null> {
+async function beginPayment(context: ActorContext, id: string, registrationId: string): Promise<BalanceFacts | null> {
   await lockRegistration(context, registrationId);
   if (await isRepeatedPayment(context, id, 'payment')) return null;
-  const balance = await readBalanceSummary(context, registrationId);
+  const balance = await readBalanceFacts(context, registrationId);
   assertHasPlace(balance);
   assertNoPendingPayment(balance);
   return balance;
@@ -47,7 +47,7 @@ export async function createPayment(
       provider.createPayment(registrationId, amountMinor, { idempotencyKey: id, currency, returnUrl }),
     );
   }
-  return readPayment(outerContext, id);
+  return outerContext.db.selectFrom('payments').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 }
 
 export function recordManualPayment(

@@ -5,7 +5,7 @@ import type { billingRoutes } from '@bunkbell/core/billing/routes';
 import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { runInTransaction, type ActorContext } from '../platform/context';
-import { readBalanceSummary } from './balance-queries';
+import { readBalanceFacts } from './balance-queries';
 import { AmountError, assertNoPendingPayment } from './guards';
 import { lockPayment } from './locks';
 import { submitToProvider } from './provider-sync';
@@ -22,7 +22,7 @@ async function insertRefund(
   const { orgId, userId: authorId, currency } = context.actor;
   const { registrationId } = await lockPayment(context, paymentId);
   if (await isRepeatedPayment(context, id, 'refund')) return null;
-  assertNoPendingPayment(await readBalanceSummary(context, registrationId));
+  assertNoPendingPayment(await readBalanceFacts(context, registrationId));
   const payment = await readPayment(context, paymentId);
   const refundableMinor = getRefundableAmount(payment);
   if (amountMinor > refundableMinor) {

@@ -1,5 +1,6 @@
 import { formatMoney } from '@bunkbell/core/billing/money';
-import type { Context } from '../platform/context';
+import { runInTransaction } from '../platform/context';
+import type { Job } from '../platform/jobs/queue';
 import type { MailContent } from '../platform/mail/render-mail';
 import { notifyGuardians } from '../platform/recipients';
 import { readPayment, type PaymentRecord } from './read-payments';
@@ -19,9 +20,10 @@ function composeReceiptMail(payment: PaymentRecord): MailContent {
   };
 }
 
-function composeFailureMail(context: Context, payment: PaymentRecord): MailContent | undefined {
-  const ageMs = context.clock.now().getTime() - Date.parse(payment.createdAt);
-  if (payment.kind === 'refund' || ageMs < LATE_FAILURE_MS) return undefined;
+function composeFailureMail(payment: PaymentRecord): MailContent | undefined {
+  const { kind, status, createdAt, settledAt } = payment;
+  const pendingMs = Date.parse(settledAt ?? createdAt) - Date.parse(createdAt);
+  if (kind === 'refund' || status !== 'failed' || pendingMs < LATE_FAILURE_MS) return undefined;
   return {
     subject: `A payment of ${formatMoney(payment.amountMinor, payment.currency)} didn’t go through`,
     paragraphs: [payment.reason ?? '', `The balance for ${payment.sessionName} is unchanged, and you can pay again.`],
@@ -29,9 +31,16 @@ function composeFailureMail(context: Context, payment: PaymentRecord): MailConte
   };
 }
 
-export async function notifyFamilyOfOutcome(context: Context, paymentId: string): Promise<void> {
-  const payment = await readPayment(context, paymentId);
-  if (!payment.childId) return;
-  const content = payment.status === 'failed' ? composeFailureMail(context, payment) : composeReceiptMail(payment);
-  await notifyGuardians(context, [{ childId: payment.childId, content }]);
-}
+export type PaymentOutcome = 'completed' | 'failed';
+
+/** A job, because the receipt number is assigned only as the settling transaction ends. */
+export const notifyPaymentOutcomeJob: Job<{ paymentId: string; outcome: PaymentOutcome }> = {
+  name: 'notifyPaymentOutcome',
+  async run(outerContext, { paymentId, outcome }) {
+    const payment = await readPayment(outerContext, paymentId);
+    const { childId } = payment;
+    if (!childId) return;
+    const content = outcome === 'failed' ? composeFailureMail(payment) : composeReceiptMail(payment);
+    await runInTransaction(outerContext, (context) => notifyGuardians(context, [{ childId, content }]));
+  },
+};

@@ -10,6 +10,7 @@ import { setSessionFees } from './fees';
 import { getMoneyOverview, listBalances } from './money-overview';
 import { moveRegistration } from './move-registration';
 import { getPaymentInstructions, setPaymentInstructions } from './payment-instructions';
+import { notifyPaymentOutcomeJob } from './payment-mail';
 import { pollPayments } from './provider-sync';
 import { getBalance, getFamilyBalance, getPayment } from './read-balances';
 import { listPendingPayments } from './read-payments';
@@ -51,5 +52,6 @@ export const billingArea = defineArea({
         sql`registration_id in (select id from registrations where ${isGuardianOf(userId, 'childId')})`,
     },
   },
+  jobs: [notifyPaymentOutcomeJob],
   sweeps: { pollPayments, sendPaymentReminders: sendScheduledReminders },
 });

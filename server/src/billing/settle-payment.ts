@@ -5,24 +5,24 @@ import type { ProviderStatus } from '../gateways/payment-provider';
 import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type Context } from '../platform/context';
 import type { Payments } from '../platform/database/tables';
+import { enqueueJobs } from '../platform/jobs/queue';
 import { publishEvent } from '../platform/realtime/publish';
 import { lockPayment } from './locks';
-import { notifyFamilyOfOutcome } from './payment-mail';
+import { notifyPaymentOutcomeJob, type PaymentOutcome } from './payment-mail';
 
 type PaymentRow = Selectable<Payments>;
 
 export const COMPLETED_STATUSES = { payment: 'captured', refund: 'refunded' } as const;
 
-async function takeReceiptNumber(context: Context, orgId: string): Promise<number> {
-  const { lastNumber } = await context.db
-    .insertInto('receiptCounters')
-    .values({ orgId })
-    .onConflict((conflict) =>
-      conflict.column('orgId').doUpdateSet({ lastNumber: sql`receipt_counters.last_number + 1` }),
+/** Locks the organisation's counter until the commit, so it should be the transaction's last statement. */
+async function assignReceiptNumber(context: Context, { id, orgId }: PaymentRow): Promise<void> {
+  await sql`
+    with counter as (
+      insert into receipt_counters (org_id) values (${orgId})
+      on conflict (org_id) do update set last_number = receipt_counters.last_number + 1
+      returning last_number
     )
-    .returning('lastNumber')
-    .executeTakeFirstOrThrow();
-  return lastNumber;
+    update payments set receipt_number = last_number from counter where id = ${id}`.execute(context.db);
 }
 
 async function completePayment(context: Context, payment: PaymentRow): Promise<void> {
@@ -33,10 +33,9 @@ async function completePayment(context: Context, payment: PaymentRow): Promise<v
     .insertInto('lineItems')
     .values({ ...line, orgId, registrationId, kind, authorId, reason: payment.note, paymentId: id, createdAt: now })
     .execute();
-  const receiptNumber = await takeReceiptNumber(context, orgId);
   await context.db
     .updateTable('payments')
-    .set({ status: COMPLETED_STATUSES[kind], receiptNumber, settledAt: now, reason: null, checkoutUrl: null })
+    .set({ status: COMPLETED_STATUSES[kind], settledAt: now, reason: null, checkoutUrl: null })
     .where('id', '=', id)
     .execute();
   if (!refundedPaymentId) return;
@@ -59,13 +58,13 @@ async function failPayment(context: Context, { id, kind }: PaymentRow, reason?: 
     .execute();
 }
 
-async function announceOutcome(context: Context, payment: PaymentRow, outcome: 'completed' | 'failed'): Promise<void> {
+async function announceOutcome(context: Context, payment: PaymentRow, outcome: PaymentOutcome): Promise<void> {
   const { id, orgId, kind, amountMinor, method } = payment;
   await recordAudit(
     { ...context, actor: { orgId, userId: payment.authorId } },
     { action: `${kind}.${outcome}`, subjectId: id, details: { amountMinor, method } },
   );
-  await notifyFamilyOfOutcome(context, id);
+  await enqueueJobs(context, notifyPaymentOutcomeJob, [{ paymentId: id, outcome }]);
   publishEvent(context, { orgId, roles: OFFICE_ROLES }, { type: 'data.changed' });
 }
 
@@ -87,6 +86,7 @@ export async function settlePayment(outerContext: Context, id: string, { status,
     if (isAlreadyPosted || (payment.kind === 'refund' && status === 'captured')) return;
     await completePayment(context, payment);
     await announceOutcome(context, payment, 'completed');
+    await assignReceiptNumber(context, payment);
 
     if (payment.kind === 'payment' && status === 'refunded') {
       const { orgId, registrationId, amountMinor } = payment;

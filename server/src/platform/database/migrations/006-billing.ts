@@ -61,7 +61,7 @@ create table line_items (
   payment_id uuid references payments,
   created_at timestamptz not null default now()
 );
-create index on line_items (registration_id);
+create index on line_items (registration_id) include (kind, amount_minor, due_date);
 create index on line_items (due_date) where due_date is not null;
 create unique index line_items_one_per_payment on line_items (payment_id) where payment_id is not null and purpose is null;
 
