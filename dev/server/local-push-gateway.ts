@@ -3,13 +3,18 @@ import type { Context } from '@bunkbell/server/platform/context';
 
 /** Delivers each push as a `push.local` socket event, which the dev app shows as a local notification. */
 export class LocalPushGateway implements PushGateway {
-  readonly registrations: { token: string; userId: string }[] = [];
+  registrations: { token: string; userId: string }[] = [];
   readonly notifications: { userIds: string[]; title: string; body: string; data: Record<string, string> }[] = [];
 
   constructor(private readonly getContext: () => Context) {}
 
   register(token: string, { userId }: { userId: string }): Promise<void> {
     this.registrations.push({ token, userId });
+    return Promise.resolve();
+  }
+
+  unregister(token: string, { userId }: { userId: string }): Promise<void> {
+    this.registrations = this.registrations.filter((entry) => entry.token !== token || entry.userId !== userId);
     return Promise.resolve();
   }
 

@@ -190,28 +190,42 @@ describe('changing a password', () => {
 });
 
 describe('push tokens', () => {
-  const listOwnerIds = async (token) =>
-    (await server.db.selectFrom('signIns').select('userId').where('pushToken', '=', token).execute()).map(
-      ({ userId }) => userId,
-    );
+  let token;
+
+  async function listOwnerIds() {
+    await server.runJobs();
+    return server.push.registrations.filter((entry) => entry.token === token).map(({ userId }) => userId);
+  }
+
+  beforeEach(async () => {
+    token = `device-of-${user.id}`;
+    await user.call(setPushToken, { token });
+  });
 
   test('a push token is registered with the gateway under its user', async () => {
-    await user.call(setPushToken, { token: 'device-1' });
-
-    expect(server.push.registrations).toContainEqual({ token: 'device-1', userId: user.id });
+    expect(await listOwnerIds()).toEqual([user.id]);
   });
 
   test('a shared phone’s push token belongs to its latest user', async () => {
-    await user.call(setPushToken, { token: 'device-2' });
-    await camp.medic.call(setPushToken, { token: 'device-2' });
+    await camp.medic.call(setPushToken, { token });
 
-    expect(await listOwnerIds('device-2')).toEqual([camp.medic.id]);
+    expect(await listOwnerIds()).toEqual([camp.medic.id]);
   });
 
-  test('a deleted push token is forgotten', async () => {
-    await user.call(setPushToken, { token: 'device-3' });
-    await user.call(accountsRoutes.deletePushToken, {});
+  test.each([
+    ['notifications are turned off', () => user.call(accountsRoutes.deletePushToken, {})],
+    ['its user signs out', () => user.call(accountsRoutes.signOut, {})],
+    ['its phone is reported lost', () => camp.admin.call(accountsRoutes.signOutUser, { id: user.id })],
+  ])('a push token is unregistered when %s', async (_, releaseToken) => {
+    await releaseToken();
 
-    expect(await listOwnerIds('device-3')).toEqual([]);
+    expect(await listOwnerIds()).toEqual([]);
+  });
+
+  test('a push token stays registered for a user who signs straight back in', async () => {
+    await user.call(accountsRoutes.signOut, {});
+    await (await signInDevice()).call(setPushToken, { token });
+
+    expect(await listOwnerIds()).toContain(user.id);
   });
 });

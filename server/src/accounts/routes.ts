@@ -7,7 +7,7 @@ import { createInvite, createInvites, EmailTakenError, sendInvites, sendPendingI
 import { checkLink } from './links';
 import { getRegionOptions, getSetup, updateOrganisation } from './organisation';
 import { getProfile, updateProfile } from './profile';
-import { deletePushToken, setPushToken } from './push-token';
+import { deletePushToken, setPushToken, unregisterPushTokenJob } from './push-token';
 import { countUsers, getUser, listUsers } from './read-people';
 import { acceptInvite, changePassword, resetPassword } from './set-password';
 import { signIn } from './sign-in';
@@ -47,7 +47,7 @@ export const accountsArea = defineArea({
     getSetup,
   },
   resources: { user: { table: 'users' } },
-  jobs: [sendPasswordResetJob],
+  jobs: [sendPasswordResetJob, unregisterPushTokenJob],
   sweeps: { deleteExpiredAccountRecords },
   constraintErrors: { users_email_key: new EmailTakenError() },
 });

@@ -1,5 +1,6 @@
 import type { ActorContext, Context } from '../platform/context';
 import { publishAccountChange } from '../platform/realtime/publish';
+import { releasePushTokens } from './push-token';
 
 /** Revokes every token of a user except `keptSignInId`, and closes their sockets. */
 export async function revokeSignIns(
@@ -7,17 +8,24 @@ export async function revokeSignIns(
   { orgId, userId }: { orgId: string; userId: string },
   keptSignInId?: string,
 ): Promise<void> {
-  await context.db
+  const revokedSignIns = await context.db
     .deleteFrom('signIns')
     .where('userId', '=', userId)
     .where('id', 'is distinct from', keptSignInId ?? null)
+    .returning(['userId', 'pushToken'])
     .execute();
+  await releasePushTokens(context, revokedSignIns);
   publishAccountChange(context, orgId, [userId]);
 }
 
 export async function signOut(context: ActorContext) {
   const { orgId, userId, signInId } = context.actor;
-  await context.db.deleteFrom('signIns').where('id', '=', signInId).execute();
+  const revokedSignIns = await context.db
+    .deleteFrom('signIns')
+    .where('id', '=', signInId)
+    .returning(['userId', 'pushToken'])
+    .execute();
+  await releasePushTokens(context, revokedSignIns);
   publishAccountChange(context, orgId, [userId]);
   return {};
 }
