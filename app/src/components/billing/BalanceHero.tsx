@@ -27,7 +27,7 @@ export function BalanceHero({ totals, isWaitlisted }: { totals: HeroTotals; isWa
   const date = dueDate && formatDate(dueDate, 'dayMonth');
   const progressText = t('hero.progress', { paid: formatMoney(paidMinor), charged: formatMoney(chargedMinor) });
   const caption = joinDetails(
-    chargedMinor > 0 && progressText,
+    chargedMinor > 0 && balanceMinor >= 0 && progressText,
     balanceMinor < 0 && t('hero.credit', { amount: formatMoney(-balanceMinor) }),
     overdueMinor === 0 && date && t('hero.dueBy', { date }),
   );

@@ -4,10 +4,10 @@ import type { Payment } from '@bunkbell/core/billing/payments';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
-import { CardList, joinDetails, ListRow, Section, Text } from '../common';
-import { Amount } from './Amount';
+import { CardList, joinDetails, Section } from '../common';
+import { AmountRow } from './AmountRow';
 
-function ChargeRow({ line }: { line: LineItem }) {
+function ChargeRow({ line, showsDueDate }: { line: LineItem; showsDueDate: boolean }) {
   const t = useStrings('billing');
   const { formatDate, formatInstantDate } = useFormatters();
 
@@ -15,17 +15,12 @@ function ChargeRow({ line }: { line: LineItem }) {
     if (line.authorName) {
       return joinDetails(line.reason && line.label, formatInstantDate(line.createdAt, 'short'), line.authorName);
     }
+    if (!showsDueDate) return null;
     if (line.purpose === 'deposit') return t('lines.depositDue');
     return line.kind === 'fee' && line.dueDate ? t('dueBy', { date: formatDate(line.dueDate, 'dayMonth') }) : null;
   }
 
-  return (
-    <ListRow
-      title={line.reason ?? line.label}
-      subtitle={getSubtitle()}
-      trailing={<Amount amountMinor={line.amountMinor} />}
-    />
-  );
+  return <AmountRow title={line.reason ?? line.label} subtitle={getSubtitle()} amountMinor={line.amountMinor} />;
 }
 
 function PaymentRow({ line }: { line: LineItem }) {
@@ -34,7 +29,7 @@ function PaymentRow({ line }: { line: LineItem }) {
   const { paymentId, receiptNumber } = line;
   const kindIcon = line.kind === 'refund' ? 'arrow-undo' : 'receipt';
   return (
-    <ListRow
+    <AmountRow
       icon={line.purpose === 'transfer' ? 'swap-horizontal' : kindIcon}
       tone={line.kind === 'refund' ? 'warning' : 'good'}
       title={line.label}
@@ -42,7 +37,7 @@ function PaymentRow({ line }: { line: LineItem }) {
         formatInstantDate(line.createdAt, 'short'),
         receiptNumber !== null && t('lines.receipt', { number: receiptNumber }),
       )}
-      trailing={<Amount amountMinor={line.amountMinor} />}
+      amountMinor={line.amountMinor}
       onPress={paymentId ? () => openScreen('Payment', { paymentId }) : undefined}
     />
   );
@@ -50,24 +45,20 @@ function PaymentRow({ line }: { line: LineItem }) {
 
 function PendingPaymentRow({ payment }: { payment: Payment }) {
   const t = useStrings('billing');
-  const { formatInstant, formatMoney } = useFormatters();
+  const { formatInstant } = useFormatters();
   return (
-    <ListRow
+    <AmountRow
       icon="time"
       tone="info"
       title={t('state.processing')}
       subtitle={joinDetails(t(`kind.${payment.kind}`), formatInstant(payment.createdAt))}
-      trailing={
-        <Text tabular variant="strong" color="softText">
-          {formatMoney(payment.amountMinor)}
-        </Text>
-      }
+      amountMinor={payment.amountMinor}
       onPress={() => openScreen('Payment', { paymentId: payment.id })}
     />
   );
 }
 
-export function BalanceLines({ balance: { lineItems, pendingPayment } }: { balance: Balance }) {
+export function BalanceLines({ balance: { lineItems, pendingPayment, balanceMinor, status } }: { balance: Balance }) {
   const t = useStrings('billing');
   const chargeLines = lineItems.filter(isCharge);
   const paymentLines = lineItems.filter((line) => !isCharge(line));
@@ -77,7 +68,7 @@ export function BalanceLines({ balance: { lineItems, pendingPayment } }: { balan
         <Section title={t('lines.charges')}>
           <CardList>
             {chargeLines.map((line) => (
-              <ChargeRow key={line.id} line={line} />
+              <ChargeRow key={line.id} line={line} showsDueDate={balanceMinor > 0 && status !== 'cancelled'} />
             ))}
           </CardList>
         </Section>

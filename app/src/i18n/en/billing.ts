@@ -38,6 +38,10 @@ export default {
       action: 'Register a child',
     },
   },
+  waitlist: {
+    title: 'On the waitlist',
+    text: 'The camp will email you as soon as there is a place. You can pay here then.',
+  },
   lines: {
     charges: 'Charges',
     payments: 'Payments',

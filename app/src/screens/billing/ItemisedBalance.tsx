@@ -4,7 +4,17 @@ import { BalanceHero } from '../../components/billing/BalanceHero';
 import { BalanceLines } from '../../components/billing/BalanceLines';
 import { PaymentNotice } from '../../components/billing/PaymentNotice';
 import { useStatementAction } from '../../components/billing/useStatementAction';
-import { Button, Card, joinDetails, Notice, PendingScreen, Screen, Section, Text } from '../../components/common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  joinDetails,
+  Notice,
+  PendingScreen,
+  Screen,
+  Section,
+  Text,
+} from '../../components/common';
 import { openCheckout } from '../../device/checkout';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
@@ -45,6 +55,7 @@ export function ItemisedBalance({ registrationId }: { registrationId: string }) 
 
   const balance = query.data;
   const { pendingPayment, failedPayment } = balance;
+  const isWaitlisted = balance.status === 'waitlisted';
   const needsPayment = balance.balanceMinor > 0 && !pendingPayment;
 
   function renderFooter() {
@@ -65,13 +76,14 @@ export function ItemisedBalance({ registrationId }: { registrationId: string }) 
       title={t('title')}
       subtitle={joinDetails(balance.child?.firstName, balance.sessionName)}
       actions={[balance.lineItems.length > 0 && statementAction]}
-      hero={<BalanceHero totals={balance} isWaitlisted={balance.status === 'waitlisted'} />}
+      hero={<BalanceHero totals={balance} isWaitlisted={isWaitlisted} />}
       footer={renderFooter()}
     >
       <PaymentNotice payment={pendingPayment} />
       {needsPayment && !isSheetOpen && failedPayment?.kind === 'payment' && <PaymentNotice payment={failedPayment} />}
       {needsPayment && <DepositNotice balance={balance} />}
       {needsPayment && !canPayOnline && <PaymentInstructions canPayOnline={false} />}
+      {isWaitlisted && <EmptyState icon="hourglass" title={t('waitlist.title')} text={t('waitlist.text')} />}
       <BalanceLines balance={balance} />
       {needsPayment && canPayOnline && <PaymentInstructions canPayOnline />}
       {isSheetOpen && <PaymentSheet balance={balance} onSubmit={submitPayment} onClose={() => setIsSheetOpen(false)} />}

@@ -1,4 +1,5 @@
 import { ledgerRoutes } from '@bunkbell/core/billing/ledger-routes';
+import { AmountRow } from '../../components/billing/AmountRow';
 import { HeroFigure } from '../../components/billing/HeroFigure';
 import {
   Card,
@@ -6,7 +7,6 @@ import {
   EmptyState,
   GlassCard,
   joinDetails,
-  ListRow,
   Notice,
   PendingScreen,
   ProgressBar,
@@ -16,7 +16,6 @@ import {
   Text,
   TileGrid,
 } from '../../components/common';
-import { Amount } from '../../components/billing/Amount';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
@@ -43,7 +42,7 @@ function PendingPayments() {
     <Section title={t('state.processing')}>
       <CardList>
         {payments.map((payment) => (
-          <ListRow
+          <AmountRow
             key={payment.id}
             icon="time"
             tone="info"
@@ -52,7 +51,7 @@ function PendingPayments() {
               payment.kind === 'refund' && t('kind.refund'),
               t('money.since', { time: formatInstant(payment.createdAt) }),
             )}
-            trailing={<Amount amountMinor={payment.amountMinor} />}
+            amountMinor={payment.amountMinor}
             onPress={() => openScreen('Payment', { paymentId: payment.id })}
           />
         ))}

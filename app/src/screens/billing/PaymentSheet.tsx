@@ -57,6 +57,7 @@ export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) 
 
   const footer = (
     <Column grow>
+      <PaymentNotice payment={lastPayment} />
       <Button
         icon="lock-closed"
         label={chosenMinor ? t('pay.submit', { amount: formatMoney(chosenMinor) }) : t('pay.action')}
@@ -69,7 +70,6 @@ export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) 
   );
   return (
     <Sheet title={t('pay.title', { name: balance.child?.firstName ?? '' })} footer={footer} onClose={onClose}>
-      <PaymentNotice payment={lastPayment} />
       <Column role="radiogroup" aria-label={t('amount')}>
         {presetAmounts.deposit >= minimumMinor && presetAmounts.deposit < balanceMinor && (
           <RadioCard {...bindChoice('deposit')} trailing={<Amount amountMinor={presetAmounts.deposit} />} />

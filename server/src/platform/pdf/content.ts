@@ -11,6 +11,9 @@ export const PDF_COLORS = {
   danger: '#B3261E',
 };
 
+/** How many characters of the title size fit across a row of figures. */
+const FIGURE_ROW_CHARACTER_COUNT = 36;
+
 export interface PdfColumn {
   title: string;
   /** The column's share of the width. Defaults to 1. */
@@ -50,10 +53,11 @@ export function createPdfDetails(rows: { label: string; value: string }[]): Cont
 
 /** A row of tinted tiles, each with one large figure. */
 export function createPdfFigures(figures: { label: string; value: string }[]): Content {
+  const fitsTitleSize = figures.every(({ value }) => value.length * figures.length <= FIGURE_ROW_CHARACTER_COUNT);
   const tiles = figures.map(({ label, value }): Content => {
     const stack: Content[] = [
       { text: label, style: 'tableHeading' },
-      { text: value, style: 'title' },
+      { text: value, style: 'title', fontSize: fitsTitleSize ? undefined : 12 },
     ];
     return {
       layout: 'noBorders',
