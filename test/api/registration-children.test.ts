@@ -101,7 +101,7 @@ describe('photos', () => {
     [403, 'cancelled', 'running'],
     [403, 'checkedOut', 'closed'],
   ])(
-    'staff get %i for the photo of a child who is %s in a %s session',
+    'staff get %i for the photo of a child who is %s in a session that is %s',
     async (expectedStatus, status, sessionStatus) => {
       const { id } = await camp.addChild({ status, session: await camp.addSession({ status: sessionStatus }) });
       await uploadPhoto(id);

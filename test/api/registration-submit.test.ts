@@ -138,6 +138,10 @@ test.each(['running', 'closed'])('a %s session refuses the form with the reason,
   expect(await getChildren()).toEqual([]);
 });
 
+test('a form that showed a price which has since changed is refused', async () => {
+  expect((await requestSubmit({ listPriceMinor: 25_000 })).body.code).toBe('price_changed');
+});
+
 test('a date of birth in the future is refused by its field', async () => {
   const response = await requestSubmit({ child: { ...THEO, dob: camp.getDate(2) } });
 

@@ -47,3 +47,9 @@ export function findStepWithFields(fieldPaths: string[]): FormStep | undefined {
   const fieldNames = fieldPaths.map((path) => path.split('.')[0]);
   return FORM_STEPS.find((step) => Object.keys(STEP_SCHEMAS[step].shape).some((name) => fieldNames.includes(name)));
 }
+
+/** After a correction the form returns to the review, except that a session brings its own consents. */
+export function getNextStep(step: FormStep, hasSeenReview: boolean): FormStep {
+  if (hasSeenReview) return step === 'session' ? 'consents' : 'review';
+  return FORM_STEPS[FORM_STEPS.indexOf(step) + 1] ?? 'review';
+}

@@ -53,6 +53,8 @@ export const submissionSchema = registrationTargetSchema.safeExtend({
   collectors: collectorsSchema.optional(),
   medical: medicalInputSchema.optional(),
   extraIds: extraIdsSchema.optional(),
+  /** The total that the parent saw, before any sibling discount. If it has changed since, the form is refused. */
+  listPriceMinor: z.int().min(0).optional(),
   ...consentsInputSchema.shape,
 });
 export type Submission = z.output<typeof submissionSchema>;

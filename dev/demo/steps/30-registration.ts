@@ -53,7 +53,7 @@ async function createFamily(camp: DemoCamp, name: string, familyIndex: number): 
 function submitForm({ parent, ...contacts }: Family, session: Session, demoChild: DemoChild, childIndex: number) {
   const [name, gender, age, , options] = demoChild;
   const [firstName = '', lastName = ''] = name.split(' ');
-  const daysSinceBirthday = 20 + ((childIndex * 53) % 320);
+  const daysSinceBirthday = 45 + ((childIndex * 53) % 300);
   const dob = addCalendarDays(session.startDate, -(age * 365 + daysSinceBirthday));
   return parent.call(registrationRoutes.submitRegistration, {
     ...contacts,

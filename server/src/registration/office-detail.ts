@@ -7,6 +7,7 @@ import { ForbiddenError } from '../platform/errors';
 import { getSession } from '../sessions/read-sessions';
 import { maySeeCareDetails, selectRegistrationRows } from './office-list';
 import { getChild } from './read-children';
+import { WAITLIST_POSITION } from './read-registrations';
 
 async function listHistory(context: ActorContext, registration: RegistrationRow) {
   const history = await context.db
@@ -38,7 +39,7 @@ export async function getRegistrationDetail(
   const row = await selectRegistrationRows(context)
     .leftJoin('groups', 'groups.id', 'registrations.groupId')
     .leftJoin('rooms', 'rooms.id', 'registrations.roomId')
-    .select(['groups.name as groupName', 'rooms.name as roomName'])
+    .select(['groups.name as groupName', 'rooms.name as roomName', WAITLIST_POSITION])
     .where('registrations.id', '=', id)
     .executeTakeFirstOrThrow(() => new ForbiddenError('This child’s details have been deleted.'));
   const [child, session, history, consents] = await Promise.all([

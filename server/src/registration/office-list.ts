@@ -1,12 +1,13 @@
 import type { Page, PageInput } from '@bunkbell/core/common/paging';
 import type { RegistrationFilter, RegistrationRow } from '@bunkbell/core/registration/office-schemas';
+import type { Registration } from '@bunkbell/core/registration/schemas';
 import { sql, type SqlBool } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { buildBalanceSql } from '../billing/charges';
 import type { ActorContext } from '../platform/context';
 import { fetchPage, matchesSearch } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
-import { BALANCE_COLUMNS, selectRegistrations } from './read-registrations';
+import { BALANCE_COLUMNS } from './read-registrations';
 
 export const IS_MEDICAL_MISSING = sql<SqlBool>`
   (holds_place(registrations.status) and medical_profiles.is_complete is not true)`;
@@ -19,11 +20,13 @@ export function maySeeCareDetails(context: ActorContext): boolean {
 /** Leaves out the registrations of deleted children. */
 export function selectRegistrationRows(context: ActorContext) {
   const showsCare = maySeeCareDetails(context);
-  return selectRegistrations(context)
+  return context.db
+    .selectFrom('registrations')
     .innerJoin('children', 'children.id', 'registrations.childId')
     .innerJoin('users', 'users.id', 'children.parentId')
     .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
     .leftJoin('medicalProfiles', 'medicalProfiles.childId', 'registrations.childId')
+    .selectAll('registrations')
     .select(({ ref }) => [
       jsonBuildObject({
         id: ref('children.id'),
@@ -42,12 +45,18 @@ export function selectRegistrationRows(context: ActorContext) {
       sql<number>`extract(year from age(sessions.start_date, children.dob))`.as('age'),
       sql<boolean | null>`case when ${showsCare} then medical_profiles.is_complete is true end`.as('isMedicalComplete'),
       ...BALANCE_COLUMNS,
-    ]);
+    ])
+    .$narrowType<Pick<Registration, 'consents'>>();
 }
 
 export function selectFilteredRows(context: ActorContext, { sessionId, status, missing, search }: RegistrationFilter) {
   if (missing === 'medical' && !maySeeCareDetails(context)) throw new ForbiddenError();
+  // Orders the waitlist once, where WAITLIST_POSITION would count it again for each row.
+  const waitlistIds = sql`array(
+    select id from registrations where session_id = ${sessionId} and status = 'waitlisted' order by sequence_number
+  )`;
   let query = selectRegistrationRows(context)
+    .select(sql<number | null>`array_position(${waitlistIds}, registrations.id)`.as('waitlistPosition'))
     .where('registrations.sessionId', '=', sessionId)
     .where(matchesSearch(search, ['children.searchName', 'users.searchName', 'users.email']));
   if (status) query = query.where('registrations.status', '=', status);

@@ -1,6 +1,7 @@
+import { createQuote, type Pricing } from '@bunkbell/core/billing/quote';
 import type { Submission } from '@bunkbell/core/registration/inputs';
 import type { Registration } from '@bunkbell/core/registration/schemas';
-import { countAvailablePlaces } from '@bunkbell/core/sessions/schemas';
+import { countAvailablePlaces, type Session } from '@bunkbell/core/sessions/schemas';
 import { priceRegistration } from '../billing/charges';
 import { buildProfileInsert, saveMedicalProfile } from '../medical/save-profile';
 import type { ActorContext } from '../platform/context';
@@ -9,6 +10,14 @@ import { createConsentRecords } from './consents';
 import { createRegistration } from './create-registration';
 import { registerOnce, type KnownChild } from './register-once';
 import { buildNewChild, saveChildChanges, type NewChild } from './write-children';
+
+function priceSubmission(session: Session, { extraIds, listPriceMinor }: Submission): Pricing {
+  const pricing = priceRegistration(session, extraIds);
+  if (listPriceMinor !== undefined && listPriceMinor !== createQuote(pricing, false).totalMinor) {
+    throw new RuleError('price_changed', 'The camp has just changed its prices. Check the total, then submit again.');
+  }
+  return pricing;
+}
 
 function buildSubmittedChild(context: ActorContext, submission: Submission): NewChild {
   const { child, emergencyContacts, collectors, medical } = submission;
@@ -25,7 +34,6 @@ async function updateKnownChild(context: ActorContext, knownChild: KnownChild, s
 }
 
 export function submitRegistration(outerContext: ActorContext, submission: Submission): Promise<Registration> {
-  const { id, extraIds } = submission;
   const target = { ...submission, parentId: outerContext.actor.userId };
   return registerOnce(outerContext, target, async (context, session, knownChild) => {
     if (session.status !== 'open') {
@@ -33,11 +41,11 @@ export function submitRegistration(outerContext: ActorContext, submission: Submi
       throw new RuleError('session_not_open', message, { sessionId: message });
     }
     const consents = createConsentRecords(context, session.consents, submission);
-    const pricing = priceRegistration(session, extraIds);
+    const pricing = priceSubmission(session, submission);
     const child = knownChild
       ? await updateKnownChild(context, knownChild, submission)
       : buildSubmittedChild(context, submission);
     const status = countAvailablePlaces(session) > 0 ? 'submitted' : 'waitlisted';
-    return createRegistration(context, { id, child, session, status, consents, pricing });
+    return createRegistration(context, { id: submission.id, child, session, status, consents, pricing });
   });
 }

@@ -1,5 +1,6 @@
+import { sessionsRoutes } from '@bunkbell/core/sessions/routes';
 import { DEMO_SESSION_IDS } from '../../../dev/demo/demo-camp';
-import { getButton } from '../../support/browser-test';
+import { getButton, getField } from '../../support/browser-test';
 import { advanceSteps, advanceToReview, fillChildDetails } from '../../support/registration-pages';
 
 function findRegistration(camp, firstName) {
@@ -35,7 +36,17 @@ export default [
     name: 'office-list',
     login: 'admin',
     path: '/registrations',
-    prepare: (page) => page.getByRole('checkbox', { name: 'Select Ana Silva' }).check(),
+  },
+  {
+    name: 'office-waitlist',
+    login: 'coordinator',
+    path: '/registrations',
+    async prepare(page, camp) {
+      const coordinator = await camp.signInAs('coordinator');
+      await coordinator.call(sessionsRoutes.updateSession, { id: DEMO_SESSION_IDS.full, capacity: 10 });
+      await getField(page, 'Session').selectOption(DEMO_SESSION_IDS.full);
+      await page.getByRole('checkbox', { name: 'Select Arthur Penrose' }).check();
+    },
   },
   {
     name: 'office-detail',

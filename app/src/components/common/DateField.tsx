@@ -5,6 +5,8 @@ import { Field, type FieldProps } from './Field';
 export interface DateFieldProps extends FieldProps, FieldBinding<string> {
   minDate?: string;
   maxDate?: string;
+  /** Where a phone's picker starts while the field is empty, for a date far from today. Android then asks for the year first. */
+  startDate?: string;
 }
 
 /** A calendar date as `YYYY-MM-DD`, or an empty string. */

@@ -31,6 +31,7 @@ export function DateTimeInput({
   optional,
   minDate,
   maxDate,
+  startDate,
 }: DateFieldProps & { mode: 'date' | 'time' }) {
   const t = useStrings('common');
   const themeName = useThemeName();
@@ -50,12 +51,14 @@ export function DateTimeInput({
   }
 
   function openPicker(): void {
-    const initialDate = value ? converter.parse(value) : new Date();
+    const initialValue = value || startDate;
+    const initialDate = initialValue ? converter.parse(initialValue) : new Date();
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         ...pickerProps,
         value: initialDate,
         is24Hour: true,
+        startOnYearSelection: value === '' && startDate !== undefined,
         onValueChange: (_event, date) => confirmDate(date),
       });
     } else {

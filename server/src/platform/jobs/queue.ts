@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../context';
 
 /** Background work. `run` is retried with backoff when it rejects, so it must be idempotent. */
@@ -10,17 +10,23 @@ export interface Job<Payload> {
 export const JOB_PRIORITIES = { urgent: -10, normal: 0, bulk: 10 } as const;
 export type JobPriority = keyof typeof JOB_PRIORITIES;
 
+/** SQL that adds one job for each row of `payloadRows`, a table expression with one json column. */
+export function buildEnqueueSql(job: Job<never>, payloadRows: RawBuilder<unknown>, priority: JobPriority = 'normal') {
+  const sharedSpec = JSON.stringify({ identifier: job.name, priority: JOB_PRIORITIES[priority] });
+  return sql`
+    select count(*) from graphile_worker.add_jobs(array(
+      select json_populate_record(spec, json_build_object('payload', entry.payload))
+      from json_populate_record(null::graphile_worker.job_spec, ${sharedSpec}) as spec, ${payloadRows} as entry (payload)
+    ))`;
+}
+
 /** Adds one job per payload, in the caller's transaction. */
 export async function enqueueJobs<Payload>(
   context: Context,
   job: Job<Payload>,
   payloads: Payload[],
-  priority: JobPriority = 'normal',
+  priority?: JobPriority,
 ): Promise<void> {
   if (payloads.length === 0) return;
-  const jobSpecs = payloads.map((payload) => ({ identifier: job.name, payload, priority: JOB_PRIORITIES[priority] }));
-  await sql`
-    select count(*) from graphile_worker.add_jobs(
-      array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)}))
-    )`.execute(context.db);
+  await buildEnqueueSql(job, sql`json_array_elements(${JSON.stringify(payloads)})`, priority).execute(context.db);
 }

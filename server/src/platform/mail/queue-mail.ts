@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { getNow, type Context } from '../context';
-import { enqueueJobs, type JobPriority } from '../jobs/queue';
+import { buildEnqueueSql, type JobPriority } from '../jobs/queue';
 import { deliverMailJob } from './deliver-mail';
 import type { MailContent } from './render-mail';
 
@@ -16,12 +16,14 @@ export interface OutgoingMail {
 /** Queues one mail per entry in the caller's transaction. Entries for removed users are skipped. */
 export async function queueMails(context: Context, mails: OutgoingMail[], priority?: JobPriority): Promise<void> {
   if (mails.length === 0) return;
-  const { rows } = await sql<{ mailId: string }>`
-    insert into mails (org_id, user_id, child_id, reference, content, created_at)
-    select users.org_id, users.id, mail."childId", mail.reference, mail.content, ${getNow(context)}
-    from json_to_recordset(${JSON.stringify(mails)}) as mail ("userId" uuid, "childId" uuid, reference text, content jsonb)
-    join users on users.id = mail."userId"
-    where users.id = any(${mails.map((mail) => mail.userId)}) and users.removed_at is null
-    returning id as mail_id`.execute(context.db);
-  await enqueueJobs(context, deliverMailJob, rows, priority);
+  await sql`
+    with queued as (
+      insert into mails (org_id, user_id, child_id, reference, content, created_at)
+      select users.org_id, users.id, mail."childId", mail.reference, mail.content, ${getNow(context)}
+      from json_to_recordset(${JSON.stringify(mails)}) as mail ("userId" uuid, "childId" uuid, reference text, content jsonb)
+      join users on users.id = mail."userId"
+      where users.id = any(${mails.map((mail) => mail.userId)}) and users.removed_at is null
+      returning json_build_object('mailId', id)
+    )
+    ${buildEnqueueSql(deliverMailJob, sql`queued`, priority)}`.execute(context.db);
 }

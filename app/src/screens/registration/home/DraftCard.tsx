@@ -3,7 +3,7 @@ import { CardList, confirmAction, IconButton, ListRow } from '../../../component
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
-import { getRegistrationDraftKey } from '../../../services/registration';
+import { getRegistrationDraftKey, isDraftSubmitted, useChildren } from '../../../services/registration';
 import { readUserValue, removeUserValue } from '../../../storage/user-storage';
 import type { RegistrationValues } from '../register/registration-values';
 
@@ -19,7 +19,8 @@ export function DraftCard() {
     staleTime: 0,
     gcTime: 0,
   });
-  if (!draft) return null;
+  const children = useChildren().data ?? [];
+  if (!draft || isDraftSubmitted(draft, children)) return null;
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({

@@ -2,7 +2,7 @@ import { countDaysBetween } from '@bunkbell/core/common/dates';
 import { findNextStay, isPayable } from '@bunkbell/core/registration/family-overview';
 import type { Child, FamilyRegistration } from '@bunkbell/core/registration/schemas';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { Button, Column, GlassCard, Icon, joinDetails, Row, Text } from '../../../components/common';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStrings } from '../../../i18n/useStrings';
@@ -10,6 +10,10 @@ import { openScreen } from '../../../navigation/navigate';
 import { useFamilyBalance } from '../../../services/billing';
 
 type FamilyBalance = NonNullable<ReturnType<typeof useFamilyBalance>['data']>;
+
+const DISPLAY_CHARACTER_WIDTH = 23;
+/** The margins around the figure, and the button beside it. */
+const RESERVED_WIDTH = 150;
 
 interface FigureCardProps {
   label: string;
@@ -19,14 +23,16 @@ interface FigureCardProps {
 }
 
 function FigureCard({ label, figure, caption, children }: FigureCardProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const fitsDisplaySize = figure.length * DISPLAY_CHARACTER_WIDTH * fontScale <= width - RESERVED_WIDTH;
   return (
     <GlassCard>
-      <Row wrap justify="space-between">
-        <Column gap="none" style={styles.figure}>
+      <Row>
+        <Column grow gap="none">
           <Text variant="overline" color="softWhite">
             {label}
           </Text>
-          <Text variant="display" color="white" tabular={false}>
+          <Text variant={fitsDisplaySize ? 'display' : 'title'} color="white" tabular={false}>
             {figure}
           </Text>
           <Text color="softWhite">{caption}</Text>
@@ -101,5 +107,3 @@ export function HomeHighlight({ familyChildren }: { familyChildren: Child[] | un
   const nextStay = findNextStay(familyChildren.flatMap((child) => child.registrations));
   return nextStay ? <StayHighlight registration={nextStay} /> : null;
 }
-
-const styles = StyleSheet.create({ figure: { flexShrink: 1 } });

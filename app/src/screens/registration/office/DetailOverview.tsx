@@ -42,7 +42,7 @@ export function DetailOverview({ detail }: { detail: RegistrationDetail }) {
         {isMedicalComplete !== null && (
           <ListRow
             icon="medkit"
-            tone="danger"
+            tone={isMedicalComplete ? 'good' : 'warning'}
             title={t('medical.title')}
             trailing={<MedicalStatePill isComplete={isMedicalComplete} />}
           />

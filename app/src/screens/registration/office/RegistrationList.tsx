@@ -4,10 +4,10 @@ import type { RegistrationFilter } from '@bunkbell/core/registration/office-sche
 import type { Session } from '@bunkbell/core/sessions/schemas';
 import { xor } from 'es-toolkit/array';
 import { useState } from 'react';
-import { joinDetails, ListScreen } from '../../../components/common';
+import { ListScreen } from '../../../components/common';
+import { describeSession } from '../../../components/sessions/describe-session';
 import { SessionSelect } from '../../../components/sessions/SessionSelect';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { useFormatters } from '../../../hooks/useFormatters';
 import { useHasRole } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
@@ -53,7 +53,6 @@ function useHeaderActions(session: Session, filter: RegistrationFilter) {
 
 export function RegistrationList({ session, sessions }: { session: Session; sessions: Session[] }) {
   const t = useStrings('registration');
-  const { formatDateRange } = useFormatters();
   const isCoordinator = useHasRole('coordinator');
   const [filter, setFilter] = useState<RegistrationFilter>({ sessionId: session.id, search: '' });
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -70,7 +69,7 @@ export function RegistrationList({ session, sessions }: { session: Session; sess
   return (
     <ListScreen
       title={t('office.title')}
-      subtitle={joinDetails(session.name, formatDateRange(session.startDate, session.endDate))}
+      subtitle={describeSession(session)}
       actions={actions}
       query={rows}
       getKey={(row) => row.id}
@@ -92,9 +91,7 @@ export function RegistrationList({ session, sessions }: { session: Session; sess
         )
       }
     >
-      {sessions.length > 1 && (
-        <SessionSelect hidesLabel sessions={sessions} value={session.id} onChange={selectOfficeSession} />
-      )}
+      <SessionSelect hidesLabel sessions={sessions} value={session.id} onChange={selectOfficeSession} />
       <SummaryTiles session={session} summary={summary} onFilter={updateFilter} />
       <WaitlistOffer offers={summary?.waitlistOffers ?? []} />
       <RegistrationFilters filter={filter} statusCounts={summary?.statusCounts ?? []} onChange={updateFilter} />

@@ -1,65 +1,63 @@
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
+import { childRoutes } from '@bunkbell/core/registration/child-routes';
 import { listAvailableSessions } from '@bunkbell/core/registration/family-overview';
-import type { Child } from '@bunkbell/core/registration/schemas';
+import { useQuery } from '@tanstack/react-query';
 import { maxBy } from 'es-toolkit/array';
-import { useState } from 'react';
+import { callApi } from '../../../api/client';
 import { PendingScreen } from '../../../components/common';
-import { useStoredDraft } from '../../../hooks/useDraft';
 import { useProfile } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
 import { useScreenParams } from '../../../navigation/navigate';
-import { useApiQuery } from '../../../services/api-hooks';
-import { getRegistrationDraftKey, useChildren } from '../../../services/registration';
+import { getRegistrationDraftKey, isDraftSubmitted, useChildren } from '../../../services/registration';
 import { useSessions } from '../../../services/sessions';
+import { readUserValue } from '../../../storage/user-storage';
 import { RegistrationForm } from './RegistrationForm';
-import { createInitialValues, type RegistrationValues } from './registration-values';
+import { createInitialValues, restoreDraft, type RegistrationValues } from './registration-values';
 
-interface FormLoaderProps {
-  familyChildren: Child[];
-  returningChild: Child | undefined;
-  sessionId: string | undefined;
-}
-
-function FormLoader({ familyChildren, returningChild, sessionId }: FormLoaderProps) {
-  const t = useStrings('registration');
-  const { user } = useProfile();
-  // Fixed at mount, so that a refetch of the children cannot start a new query and unmount the form.
-  const [sourceChild] = useState(returningChild ?? maxBy(familyChildren, (child) => Date.parse(child.createdAt)));
-  const sessions = useSessions();
-  const draft = useStoredDraft<RegistrationValues>(getRegistrationDraftKey(returningChild?.id));
-  const profile = useApiQuery(medicalRoutes.getMedicalProfile, sourceChild ? { id: sourceChild.id } : null);
-  const pendingQuery = [sessions, draft, sourceChild && profile].find((query) => query && query.data === undefined);
-  if (pendingQuery) return <PendingScreen title={t('register.title')} query={pendingQuery} />;
-
-  const availableSessions = listAvailableSessions(sessions.data ?? [], returningChild && sourceChild);
-  const knownDetails = {
-    user,
+/** Bypasses the query cache, because the form writes these details back and must not start from old ones. */
+async function loadKnownDetails(childId: string | undefined) {
+  const { items: children } = await callApi(childRoutes.listChildren, {});
+  const returningChild = children.find((child) => child.id === childId);
+  const sourceChild = returningChild ?? maxBy(children, (child) => Date.parse(child.createdAt));
+  const draft = await readUserValue<RegistrationValues>(getRegistrationDraftKey(returningChild?.id));
+  return {
+    returningChild,
     sourceChild,
-    profile: profile.data,
-    isReturning: returningChild !== undefined,
-    sessionId: sessionId ?? availableSessions[0]?.id,
+    profile: sourceChild && (await callApi(medicalRoutes.getMedicalProfile, { id: sourceChild.id })),
+    draft: draft && !isDraftSubmitted(draft, children) ? draft : null,
   };
-  return (
-    <RegistrationForm
-      initialValues={draft.data ?? createInitialValues(knownDetails)}
-      familyChildren={familyChildren}
-      sessions={availableSessions}
-    />
-  );
 }
 
 export default function RegisterChildScreen() {
   const t = useStrings('registration');
   const { childId, sessionId } = useScreenParams<'RegisterChild'>();
+  const { user } = useProfile();
   const children = useChildren();
-  if (!children.data) return <PendingScreen title={t('register.title')} query={children} />;
-  const returningChild = children.data.find((child) => child.id === childId);
+  const sessions = useSessions();
+  const knownDetails = useQuery({
+    queryKey: ['registrationForm', childId],
+    queryFn: () => loadKnownDetails(childId),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  if (!knownDetails.data) return <PendingScreen title={t('register.title')} query={knownDetails} />;
+  if (!sessions.data) return <PendingScreen title={t('register.title')} query={sessions} />;
+
+  const { returningChild, sourceChild, profile, draft } = knownDetails.data;
+  const availableSessions = listAvailableSessions(sessions.data, returningChild);
+  const newValues = createInitialValues({
+    user,
+    sourceChild,
+    profile,
+    isReturning: returningChild !== undefined,
+    sessionId: sessionId ?? availableSessions[0]?.id,
+  });
   return (
-    <FormLoader
-      key={returningChild?.id}
-      familyChildren={children.data}
-      returningChild={returningChild}
-      sessionId={sessionId}
+    <RegistrationForm
+      key={childId}
+      initialValues={draft ? restoreDraft(draft, newValues) : newValues}
+      familyChildren={children.data ?? []}
+      sessions={availableSessions}
     />
   );
 }

@@ -1,5 +1,11 @@
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
-import { findStepWithFields, FORM_STEPS, STEP_SCHEMAS, type FormStep } from '@bunkbell/core/registration/form-steps';
+import {
+  findStepWithFields,
+  FORM_STEPS,
+  getNextStep,
+  STEP_SCHEMAS,
+  type FormStep,
+} from '@bunkbell/core/registration/form-steps';
 import { submissionSchema } from '@bunkbell/core/registration/inputs';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import type { Child, Registration } from '@bunkbell/core/registration/schemas';
@@ -16,7 +22,7 @@ import { openScreen } from '../../../navigation/navigate';
 import { useApiMutation } from '../../../services/api-hooks';
 import { refreshQueries } from '../../../services/query-client';
 import { getRegistrationDraftKey } from '../../../services/registration';
-import { toSubmissionInput, type RegistrationValues } from './registration-values';
+import { mergeLatestProfile, toSubmissionInput, type RegistrationValues } from './registration-values';
 
 export interface RegistrationFormOptions {
   initialValues: RegistrationValues;
@@ -30,6 +36,7 @@ export function useRegistrationForm({ initialValues, familyChildren, sessions }:
   const t = useStrings('registration');
   const submitRegistration = useApiMutation(registrationRoutes.submitRegistration);
   const [photo, setPhoto] = useState<PickedFile>();
+  // The step selects the form's schema, so it is state of its own. The copy in the values is for the draft.
   const [step, setStep] = useState(initialValues.step);
   const siblings = familyChildren.filter((child) => child.id !== initialValues.childId);
   const findSession = (values: RegistrationValues) => sessions.find(({ id }) => id === values.sessionId);
@@ -38,23 +45,32 @@ export function useRegistrationForm({ initialValues, familyChildren, sessions }:
     schema: STEP_SCHEMAS[step],
     initialValues,
     toInput: (values) => ({ ...toSubmissionInput(values, findSession(values)), siblings }),
-    onSubmit: completeStep,
+    onSubmit: step === 'review' ? submitReview : showNextStep,
   });
   const draft = useDraftAutosave(getRegistrationDraftKey(initialValues.childId), form);
   const session = findSession(form.values);
 
-  function showStep(nextStep: FormStep): void {
+  function showStep(nextStep: FormStep, changes?: Partial<RegistrationValues>): void {
     setStep(nextStep);
-    form.setValues({ step: nextStep });
+    form.setValues({ ...changes, step: nextStep });
+  }
+
+  function showNextStep(): void {
+    const nextStep = getNextStep(step, form.values.hasSeenReview);
+    if (nextStep !== 'review') return showStep(nextStep);
+    // The last place can go while the form is being filled in, and the review must say so.
+    void refreshQueries();
+    showStep(nextStep, { hasSeenReview: true });
   }
 
   async function showRefusedStep({ code, fields }: ApiError): Promise<void> {
-    if (code === 'medical_conflict' && form.values.childId) {
-      const profile = await callApi(medicalRoutes.getMedicalProfile, { id: form.values.childId });
-      setStep('medical');
-      return form.setValues({ step: 'medical', medical: toMedicalFormValues(profile), isMedicalConfirmed: false });
+    const { childId } = form.values;
+    if (code === 'medical_conflict' && childId) {
+      const profile = await callApi(medicalRoutes.getMedicalProfile, { id: childId });
+      return showStep('medical', mergeLatestProfile(form.values, profile));
     }
-    showStep(findStepWithFields(Object.keys(fields)) ?? step);
+    // For a new child, a conflict means that another guardian has added the same child meanwhile.
+    showStep(code === 'medical_conflict' ? 'child' : (findStepWithFields(Object.keys(fields)) ?? step));
   }
 
   async function finishRegistration({ childId, status }: Registration): Promise<void> {
@@ -70,10 +86,8 @@ export function useRegistrationForm({ initialValues, familyChildren, sessions }:
     openScreen('Home');
   }
 
-  async function completeStep(): Promise<void> {
-    const nextStep = FORM_STEPS[FORM_STEPS.indexOf(step) + 1];
-    if (nextStep) return showStep(nextStep);
-    // The review links back to every step, and a step can be left through Back without passing its checks.
+  async function submitReview(): Promise<void> {
+    // An earlier step can be invalid by now: it was left through Back, or its session has changed.
     const input = { ...toSubmissionInput(form.values, session), siblings: [] };
     const invalidStep = FORM_STEPS.find((candidate) => !STEP_SCHEMAS[candidate].safeParse(input).success);
     if (invalidStep) {
