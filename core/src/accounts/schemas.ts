@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { instantSchema } from '../common/fields';
 import { ALL_ROLES } from './roles';
 
-export const userSchema = z.object({
+const userSchema = z.object({
   id: z.string(),
   orgId: z.string(),
   email: z.string(),

@@ -1,3 +1,4 @@
+import { DEMO_SESSION_IDS } from '../../../dev/demo/demo-camp';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
 import { invitePerson } from '../../support/account-links';
 import { getButton } from '../../support/browser-test';
@@ -26,5 +27,11 @@ export default [
   { name: 'people', login: 'admin', path: '/people' },
   { name: 'invite', login: 'admin', path: '/people?invite=parent' },
   { name: 'person', login: 'admin', path: (camp) => getPersonPath(camp, DEMO_LOGINS.parent.email) },
+  {
+    name: 'person-picker',
+    login: 'coordinator',
+    path: `/sessions/${DEMO_SESSION_IDS.running}/late-arrival`,
+    prepare: (page) => getButton(page, 'Parent').click(),
+  },
   { name: 'settings', login: 'admin', path: '/settings' },
 ];
