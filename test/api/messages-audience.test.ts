@@ -1,7 +1,9 @@
 import { allocationRoutes } from '@bunkbell/core/allocation/routes';
 import { messagesRoutes } from '@bunkbell/core/messages/routes';
+import { notifyRecipientsJob } from '@bunkbell/server/messages/notify-recipients';
 import { beforeEach, expect, test } from 'vitest';
 import { createCamp } from '../support/camp';
+import { addManyUsers } from '../support/large-camp';
 import { connectSocket } from '../support/socket-client';
 import { useTestServer } from '../support/use-test-server';
 
@@ -150,4 +152,17 @@ test('message.new reaches the audience only', async () => {
 
   expect(listMessageIds(memberSocket)).toEqual([sessionMessage.id, broadcast.id]);
   expect(listMessageIds(outsiderSocket)).toEqual([broadcast.id]);
+});
+
+test('an audience of several batches gets one mail each, even if the job runs twice', async () => {
+  await addManyUsers(server.db, camp.orgId, ['parent'], 299);
+  const payload = { messageId: (await sendToAudience({ kind: 'all' })).id, isReminder: false };
+
+  await Promise.all([
+    notifyRecipientsJob.run(server.context, payload),
+    notifyRecipientsJob.run(server.context, payload),
+  ]);
+
+  const mails = await server.db.selectFrom('mails').select('userId').where('orgId', '=', camp.orgId).execute();
+  expect([mails.length, new Set(mails.map(({ userId }) => userId)).size]).toEqual([300, 300]);
 });

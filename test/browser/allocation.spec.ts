@@ -1,5 +1,6 @@
 import { allocationRoutes } from '@bunkbell/core/allocation/routes';
 import { expect, getButton, getField, getVisibleText, test } from '../support/browser-test';
+import { addOtters, getMarkToggle, getOttersTile } from '../support/roll-call-page';
 
 const DRAG_STEP_COUNT = 16;
 const TALL_PHONE = { viewport: { width: 390, height: 1100 } };
@@ -132,4 +133,16 @@ test('deleting a group first names who will be left without one', async ({ camp,
   await getButton(page, 'Delete').click();
 
   await expect(getVisibleText(page, 'No groups yet')).toBeVisible();
+});
+
+test('a child who is moved into a group appears in its open roll call', async ({ camp, openApp }) => {
+  const { session, group, children } = await addOtters(camp, 1);
+  const newChild = await camp.addChild({ session });
+  const page = await openApp(camp.staff, '/today');
+  await getOttersTile(page).click();
+  await expect(getMarkToggle(page, children[0], 'Present')).toBeVisible();
+
+  await camp.coordinator.call(allocationRoutes.setAllocation, { id: newChild.registrationId, groupId: group.id });
+
+  await expect(getMarkToggle(page, newChild, 'Present')).toBeVisible();
 });

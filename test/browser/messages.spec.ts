@@ -56,11 +56,12 @@ test('a composed message reaches the parent live, and its attachment downloads w
 });
 
 test('the unread count follows a new message, and a read on another device', async ({ camp, openApp }) => {
-  const page = await openApp(camp.parent, '/messages');
+  const page = await openApp(camp.parent, '/home');
   const messagesTab = page.getByRole('tab', { name: /Messages/ });
-  await expect(getVisibleText(page, 'No messages yet')).toBeVisible();
+  await expect(getVisibleText(page, 'No unread messages')).toBeVisible();
 
   const { id } = await sendToAllParents(camp);
+  await expect(getVisibleText(page, '1 unread message')).toBeVisible();
   await expect(messagesTab).toContainText('1');
   await camp.parent.call(messagesRoutes.markMessageRead, { id });
 

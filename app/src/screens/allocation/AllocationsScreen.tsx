@@ -69,10 +69,8 @@ function SessionAllocations({ session, sessionSelect }: OfficeSessionProps) {
 
   function moveCampers(movedCampers: Camper[], target: BoardSection): void {
     const moves = movedCampers.map((camper) => createMove(kind, camper, target.id));
-    submitMoves(
-      moves,
-      t('board.moved', { count: moves.length, name: joinCamperNames(movedCampers), target: target.name }),
-    );
+    const targetName = target.id === null ? t('board.unallocatedList') : target.name;
+    submitMoves(moves, t('board.moved', { count: moves.length, name: joinCamperNames(movedCampers), targetName }));
   }
 
   function swapCampers(first: Camper, second: Camper): void {

@@ -2,6 +2,7 @@ import { ALLOCATION_FIELDS, type AllocationKind, type Camper } from '@bunkbell/c
 import { StyleSheet } from 'react-native';
 import { Button, Icon, IconButton, Row, Text } from '../../components/common';
 import { useStrings } from '../../i18n/useStrings';
+import { useIsWide } from '../../theme/theme';
 import { SIZES } from '../../theme/tokens';
 import type { BoardChange } from './useAllocationBoard';
 
@@ -15,6 +16,7 @@ interface SelectionFooterProps {
 
 export function SelectionFooter({ kind, campers, onClear, onMove, onSwap }: SelectionFooterProps) {
   const t = useStrings('allocation');
+  const isWide = useIsWide();
   const [first, second] = campers;
   const field = ALLOCATION_FIELDS[kind];
   const canSwap = campers.length === 2 && first && second && first[field] !== second[field];
@@ -30,7 +32,7 @@ export function SelectionFooter({ kind, campers, onClear, onMove, onSwap }: Sele
           onPress={() => onSwap(first, second)}
         />
       )}
-      <Button compact grow label={t('board.moveTo', { count: campers.length })} onPress={onMove} />
+      <Button compact grow={!isWide} label={t('board.moveTo', { count: campers.length })} onPress={onMove} />
     </>
   );
 }

@@ -66,7 +66,7 @@ export function MoveTargets({ kind, campers, sections, onMove, onSwap }: MoveTar
         key={String(id)}
         leading={colour ? <GroupTile colour={colour} /> : null}
         title={name}
-        subtitle={id && describeMembers(members)}
+        subtitle={id && joinDetails(target.room?.building, describeMembers(members))}
         trailing={<SectionPill section={target} />}
         onPress={isAvailable ? () => selectTarget(target) : undefined}
       >
