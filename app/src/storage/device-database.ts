@@ -1,9 +1,8 @@
 import { Mutex } from 'es-toolkit/promise';
 import { DEVICE_MIGRATIONS } from './migrations';
 
-// A write-ahead log needs one disk flush per commit. In the browser it works only with exclusive locking.
+// A write-ahead log needs one disk flush per commit. Deleted rows are overwritten, because they describe children.
 const CONNECTION_PRAGMAS = `
-  pragma locking_mode = exclusive;
   pragma journal_mode = wal;
   pragma synchronous = full;
   pragma secure_delete = on;`;

@@ -3,6 +3,13 @@ import type { SqlDriver } from './device-database';
 
 const LOCK_NAME = 'bunkbell.database';
 const NEVER_SETTLED = new Promise<never>(() => undefined);
+// In a browser the cost of file access is per call, not per byte. The log is kept short, because each start reads it.
+const BROWSER_PRAGMAS = `
+  pragma locking_mode = exclusive; -- A write-ahead log otherwise needs shared memory.
+  pragma page_size = 65536;
+  pragma cache_size = 512;
+  pragma temp_store = memory;
+  pragma wal_autocheckpoint = 32;`;
 
 let hasAttemptedOpen = false;
 
@@ -38,5 +45,7 @@ export async function openSqlite(onBlocked: (takeOver: () => void) => void): Pro
   }
   // Not awaited, because some browsers ask the user.
   void navigator.storage.persist();
-  return openDatabaseAsync('bunkbell.db');
+  const database = await openDatabaseAsync('bunkbell.db');
+  await database.execAsync(BROWSER_PRAGMAS);
+  return database;
 }

@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { randomUUID } from 'expo-crypto';
 import { createDeviceDatabase, type DeviceDatabase } from '../storage/device-database';
 import { deleteDownloads } from '../storage/download-tables';
@@ -12,6 +13,9 @@ import { LocalCamp } from './local-camp';
 import { createSyncEngine } from './sync-engine';
 import { startSyncScheduler } from './sync-scheduler';
 import { createSyncTransport } from './sync-transport';
+
+// Lets the first screen draw before the older marks are read.
+const HISTORY_LOAD_DELAY_MS = 1000;
 
 let databasePromise: Promise<DeviceDatabase> | undefined;
 
@@ -65,6 +69,7 @@ export async function startSync({ token, profile }: SignIn, signal: AbortSignal)
   useCampStore.setState({ status: 'ready', actions: connectCamp(camp, token, signal) });
   startPhotoPrefetch(signal);
   if (owner.roles.includes('coordinator')) startAbsenceToasts(owner.userId, signal);
+  await delay(HISTORY_LOAD_DELAY_MS);
   await camp.loadOlderMarks();
 }
 

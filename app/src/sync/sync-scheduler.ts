@@ -14,6 +14,13 @@ const POLLING_INTERVAL_MS = 5000;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 8000;
 const CHANGE_THROTTLE_MS = 1000;
+// On arrival day every check-in changes the roster, and every phone downloads all of it.
+const LARGE_ROSTER_THROTTLE_MS = 8000;
+const LARGE_ROSTER_CHILD_COUNT = 250;
+
+function hasLargeRoster(): boolean {
+  return useCampStore.getState().rosters.some(({ children }) => children.length > LARGE_ROSTER_CHILD_COUNT);
+}
 
 function getNextSyncDelay(failureCount: number): number {
   if (failureCount > 0) return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
@@ -39,6 +46,7 @@ export function startSyncScheduler(engine: SyncEngine, signal: AbortSignal) {
     return !error;
   });
   const syncThrottled = throttle(() => void syncNow(), CHANGE_THROTTLE_MS);
+  const syncLargeRoster = throttle(() => void syncNow(), LARGE_ROSTER_THROTTLE_MS);
 
   function recoverMissedEvents(): void {
     hasMissedEvents = true;
@@ -64,7 +72,7 @@ export function startSyncScheduler(engine: SyncEngine, signal: AbortSignal) {
     addServerEventListener('facts.stored', receiveFacts),
     addServerEventListener('mark.safe', ({ marks }) => receiveFacts({ rollMarks: marks })),
     addServerEventListener('sync.changed', syncThrottled),
-    addServerEventListener('data.changed', syncThrottled),
+    addServerEventListener('data.changed', () => (hasLargeRoster() ? syncLargeRoster() : syncThrottled())),
   ];
   signal.addEventListener('abort', () => stopFunctions.forEach((stop) => stop()));
 

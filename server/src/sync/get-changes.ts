@@ -7,7 +7,7 @@ import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 import { FACT_STORES } from './fact-stores';
-import { loadRoster } from './load-roster';
+import { loadSharedRoster } from './roster-cache';
 
 /** `<xid>.<roster version>.<roles>` */
 const CURSOR_PATTERN = /^([1-9]\d{0,17})\.(\d+)\.([a-z-]+)$/;
@@ -67,10 +67,11 @@ export async function getChanges(context: ActorContext, input: HandlerInput<type
     const condition = buildFactCondition(name, sessionId, cursor?.xid);
     factsByKind[name] = await FACT_STORES[name].selectFacts(context).where(condition).execute();
   }
+  const hasRosterChanged = cursor?.rosterVersion !== state.rosterVersion;
   return {
     ...createEmptyFactSet(),
     ...factsByKind,
-    roster: cursor?.rosterVersion === state.rosterVersion ? undefined : await loadRoster(context, sessionId),
+    roster: hasRosterChanged ? await loadSharedRoster(context, sessionId, state.rosterVersion) : undefined,
     isComplete: !cursor,
     cursor: `${state.nextXid}.${state.rosterVersion}.${roleKey}`,
   };
