@@ -7,6 +7,7 @@ import { readServerSettings, SettingError } from './settings';
 import { createGateways, exitOnStartupError } from './startup';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 100;
 // Registration opens with a burst of connections that would overflow Node's default backlog of 511.
 const CONNECTION_BACKLOG = 4096;
 
@@ -26,6 +27,8 @@ async function startServer(): Promise<void> {
 
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: log }, async ({ err }) => {
     if (err) log.error({ err }, 'uncaught error');
+    // A keep-alive connection whose request was in flight would otherwise stay open after its response.
+    setInterval(() => http.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
     await http.close();
   });
   await http.listen({ host: settings.HOST, port: settings.PORT, backlog: CONNECTION_BACKLOG }).catch((error: Error) => {

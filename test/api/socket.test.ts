@@ -66,3 +66,19 @@ test('an event from a rolled-back transaction is not delivered', async () => {
   await expect(transaction).rejects.toThrow('rollback');
   expect(await listDeliveredTypes(client)).not.toContain('test.rolledBack');
 });
+
+test('a client that stops reading is dropped, while another receives every event', async () => {
+  const stalledClient = await connectSocket(server, camp.staff);
+  const readingClient = await connectSocket(server, camp.medic);
+  const text = 'x'.repeat(500_000);
+  const eventCount = 40;
+  stalledClient.socket.pause();
+
+  for (let index = 0; index < eventCount; index += 1) {
+    publishEvent(server.context, { orgId: camp.orgId }, { type: 'test.large', index, text });
+    await readingClient.waitForEvent('test.large', (event) => event.index === index);
+  }
+
+  stalledClient.socket.resume();
+  expect(await stalledClient.closeCode).toBe(1006);
+});

@@ -11,12 +11,13 @@ export async function registerWebApp(http: FastifyInstance, webAppDirectory: str
     serve: false,
     preCompressed: true,
     cacheControl: false,
+    setHeaders(reply, filePath) {
+      reply.header('cache-control', CONTENT_HASH.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache');
+    },
   });
-  http.get('/', (_request, reply) => reply.redirect('/app/'));
-  http.get('/app', (_request, reply) => reply.header('cache-control', 'no-cache').sendFile('index.html'));
-  http.get<{ Params: { '*': string } }>('/app/*', (request, reply) => {
-    const filePath = path.extname(request.params['*']) ? request.params['*'] : 'index.html';
-    const cacheControl = CONTENT_HASH.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache';
-    return reply.header('cache-control', cacheControl).sendFile(filePath);
-  });
+  // The service worker's scope ends in a slash.
+  for (const url of ['/', '/app']) http.get(url, (_request, reply) => reply.redirect('/app/'));
+  http.get<{ Params: { '*': string } }>('/app/*', ({ params }, reply) =>
+    reply.sendFile(path.extname(params['*']) ? params['*'] : 'index.html'),
+  );
 }

@@ -27,6 +27,7 @@ export async function startEventListener(pool: pg.Pool, sockets: SocketRegistry,
       await client.connect();
       await client.query(`listen ${NOTIFY_CHANNEL}`);
       sockets.setListening(true);
+      log.info('LISTEN connection established');
     } catch (error) {
       log.warn({ err: error }, 'LISTEN connection failed');
       await client.end();
