@@ -6,6 +6,10 @@ export const ROUTES = AREAS.flatMap((area) => Object.values(area.routes)).map((r
   name: `${route.method} ${route.path}`,
 }));
 
+export function findRoute(name) {
+  return ROUTES.find((route) => route.name === name);
+}
+
 /** One id of each resource kind in `orgId`. With `parentId`, one that this parent may reach, where the kind has such. */
 export async function findResourceIds(db, orgId, parentId) {
   const idsByKind = {};
