@@ -9,7 +9,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000 },
+  use: { launchOptions: getLaunchOptions(), actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'browser', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: 'screens/screenshots.ts' },

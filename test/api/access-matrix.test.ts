@@ -9,7 +9,7 @@ import { addDemoUser } from '../../dev/demo/add-user';
 import { DEMO_ORGANISATION_ID } from '../../dev/demo/logins';
 import { createCamp } from '../support/camp';
 import { startDemoServer } from '../support/demo-server';
-import { buildReferenceFields, findResourceIds, ROUTES } from '../support/route-table';
+import { buildReferenceFields, findResourceIds, findRoute, ROUTES } from '../support/route-table';
 
 const PROTECTED_ROUTES = ROUTES.filter((route) => route.access !== 'public');
 let demo;
@@ -98,7 +98,6 @@ test('a parent gets 403 for every record of another family', async () => {
     roles: ['parent'],
   });
   const coordinator = await demo.signInAs('coordinator');
-  const findRoute = (name) => ROUTES.find((route) => route.name === name);
   const attachment = await coordinator.call(
     findRoute('POST /attachments'),
     {},
@@ -130,7 +129,7 @@ test('an id that does not exist gets the same 403', async () => {
 });
 
 test('a route that takes an id without declaring its resource kind fails start-up', () => {
-  const route = { ...ROUTES.find(({ name }) => name === 'GET /children/:id'), references: {} };
+  const route = { ...findRoute('GET /children/:id'), references: {} };
 
   expect(() => assertReferencesDeclared(route, {})).toThrow('references.id must name a resource kind');
 });

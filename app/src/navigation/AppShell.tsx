@@ -7,6 +7,7 @@ import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { joinDetails } from '../components/common';
 import { ConfirmDialogHost } from '../components/common/ConfirmDialog';
 import { ToastHost } from '../components/common/ToastHost';
+import { ReleaseNotice } from '../components/operations/ReleaseNotice';
 import { useSignInStore } from '../store/sign-in-store';
 import { COLORS } from '../theme/colors';
 import { createStyles, useIsWide, useThemeName } from '../theme/theme';
@@ -49,6 +50,7 @@ export function AppShell() {
       <View style={[styles.shell, isWide && { paddingTop: insets.top }]}>
         {/* Runtimes may navigate, so they wait for the navigator. */}
         {navigationState && <AreaRuntimes />}
+        <ReleaseNotice />
         <View style={styles.body}>
           {isWide && isSignedIn && <Sidebar navigationState={navigationState} />}
           {/* Insets are measured again here, because a runtime's bar may already cover the status bar. */}

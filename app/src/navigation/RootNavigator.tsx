@@ -23,7 +23,9 @@ function adoptSideOfTab(name: string): void {
 function TabNavigator() {
   const isWide = useIsWide();
   const { tabItems } = useMenus(useSide());
-  const tabScreens = useAccessibleScreens().filter((screen) => screen.menu?.tab);
+  const tabScreens = useAccessibleScreens()
+    .flatMap(({ name, menu }) => (menu?.tab ? [{ name, order: menu.order }] : []))
+    .sort((first, second) => first.order - second.order);
   if (tabScreens.length === 0) return null;
   return (
     <Tabs.Navigator

@@ -1,3 +1,4 @@
+import type { AuditDetails, AuditSubjectKind } from '@bunkbell/core/operations/schemas';
 import { getNow, type Context } from './context';
 
 /** `userId` is null for work that the server does by itself. */
@@ -5,10 +6,10 @@ type AuditContext = Context & { actor: { orgId: string; userId: string | null } 
 
 export interface AuditEntry {
   /** `<subject kind>.<past participle>` in camel case, such as `session.created` or `user.rolesChanged`. */
-  action: `${string}.${string}`;
+  action: `${AuditSubjectKind}.${string}`;
   subjectId?: string;
   /** Ids, counts, amounts and enum values only. Admins read the log, and it outlives a deleted child. */
-  details?: Record<string, string | number | boolean | string[] | null>;
+  details?: AuditDetails;
 }
 
 export async function recordAudit(context: AuditContext, ...entries: AuditEntry[]): Promise<void> {

@@ -1,1 +1,5 @@
-export default [{ name: 'manage', login: 'admin', path: '/manage' }];
+export default [
+  { name: 'manage', login: 'admin', path: '/manage' },
+  { name: 'audit-log', login: 'admin', path: '/audit-log' },
+  { name: 'status', login: 'admin', path: '/status' },
+];

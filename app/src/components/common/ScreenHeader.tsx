@@ -4,14 +4,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../../i18n/useStrings';
 import type { GradientName } from '../../theme/colors';
 import { useIsWide } from '../../theme/theme';
-import { RADII, SIZES, SPACING } from '../../theme/tokens';
+import { RADII, SIZES, SPACING, TEXT_VARIANTS, type TextVariant } from '../../theme/tokens';
 import { Button, IconButton } from './Button';
 import { GradientPanel } from './Gradient';
 import type { IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-const TITLE_CHARACTER_WIDTH = 14;
+// The average width of a title's character, as a fraction of its font size.
+const CHARACTER_WIDTH_RATIO = 0.56;
+
+/** The largest variant in which `title` fits on one line, or else the smallest. */
+function chooseTitleVariant(title: string, availableWidth: number): TextVariant {
+  const fitsOnOneLine = (variant: TextVariant) =>
+    title.length * TEXT_VARIANTS[variant].fontSize * CHARACTER_WIDTH_RATIO <= availableWidth;
+  return (['title', 'figure'] as const).find(fitsOnOneLine) ?? 'heading';
+}
 
 /** The current screen's default Back action. Top-level screens have none. */
 export const BackActionContext = createContext<(() => void) | undefined>(undefined);
@@ -43,8 +51,7 @@ export function ScreenHeader({ title, subtitle, gradient, actions = [], hero, on
   const backAction = onBack ?? defaultBackAction;
   const visibleActions = actions.filter((action) => action !== false);
   const buttonsWidth = (visibleActions.length + (backAction ? 1 : 0)) * (SIZES.touchTarget + SPACING.md);
-  const fitsLargeTitle =
-    title.length * TITLE_CHARACTER_WIDTH <= useWindowDimensions().width - 2 * SPACING.xl - buttonsWidth;
+  const titleVariant = chooseTitleVariant(title, useWindowDimensions().width - 2 * SPACING.xl - buttonsWidth);
 
   function renderAction({ primary, ...action }: HeaderAction) {
     if (isWide) return <Button key={action.label} compact variant={primary ? 'primary' : 'outline'} {...action} />;
@@ -57,12 +64,7 @@ export function ScreenHeader({ title, subtitle, gradient, actions = [], hero, on
         <IconButton variant={isWide ? 'outline' : 'glass'} icon="arrow-back" label={t('back')} onPress={backAction} />
       )}
       <Column grow gap="none">
-        <Text
-          variant={isWide || fitsLargeTitle ? 'title' : 'figure'}
-          color={isWide ? 'text' : 'white'}
-          role="heading"
-          numberOfLines={3}
-        >
+        <Text variant={titleVariant} color={isWide ? 'text' : 'white'} role="heading" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

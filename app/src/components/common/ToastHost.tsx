@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
@@ -6,7 +7,7 @@ import { RADII, SHADOWS, SIZES, SPACING } from '../../theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import type { ToastAction, ToastKind } from './toast';
+import { replayRecentToast, type ToastAction, type ToastKind } from './toast';
 
 const TOAST_ICONS = { success: 'checkmark-circle', warning: 'warning', error: 'alert-circle' } as const;
 
@@ -36,6 +37,7 @@ const TOAST_CONFIG = { message: (params: ToastParams) => <ToastMessage {...param
 /** Shows toasts above the tab bar. A modal has its own host, at the top, because it covers the root one. */
 export function ToastHost({ position }: { position: 'top' | 'bottom' }) {
   const insets = useSafeAreaInsets();
+  useEffect(() => replayRecentToast, []);
   return (
     <Toast
       config={TOAST_CONFIG}

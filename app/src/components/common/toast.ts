@@ -1,5 +1,5 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { ApiError, getErrorMessage, UserFacingError } from '../../api/api-error';
 
 export type ToastKind = 'success' | 'warning' | 'error';
@@ -9,9 +9,20 @@ export interface ToastAction {
   onPress: () => unknown;
 }
 
+const REPLAY_WINDOW_MS = 1000;
+
+let latestToast: { params: ToastShowParams; shownAt: number } | undefined;
+
+/** Shows a toast again that was sent to the host of a modal just as it closed. */
+export function replayRecentToast(): void {
+  if (latestToast && Date.now() - latestToast.shownAt < REPLAY_WINDOW_MS) Toast.show(latestToast.params);
+}
+
 export function showToast(text: string, kind: ToastKind = 'success', action?: ToastAction): void {
   const visibilityTime = kind === 'success' && !action ? 2500 : 6000;
-  Toast.show({ type: 'message', text1: text, visibilityTime, props: { kind, action } });
+  const params = { type: 'message', text1: text, visibilityTime, props: { kind, action } };
+  latestToast = { params, shownAt: Date.now() };
+  Toast.show(params);
   AccessibilityInfo.announceForAccessibility(text);
 }
 

@@ -27,6 +27,9 @@ export default {
   },
   detail: {
     copy: 'Copy',
+    registrations: 'Registrations',
+    schedule: 'Outings, shifts and roll call times',
+    fees: 'Fees, extras and discounts',
     stage: 'Status',
     about: 'About',
     consents: 'Consents',

@@ -5,6 +5,7 @@ import { describeRoles } from '../../components/accounts/describe-person';
 import { Button, CardList, confirmAction, ListRow, Screen, Section, Segmented, Text } from '../../components/common';
 import { EmailCopiesRow } from '../../components/messages/EmailCopiesRow';
 import { OfficeContact } from '../../components/messages/OfficeContact';
+import { FamilyExportRow } from '../../components/operations/DataExportRow';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
@@ -88,6 +89,7 @@ export default function AccountScreen() {
         <Section title={t('account.family')}>
           <CardList>
             <EmailCopiesRow />
+            <FamilyExportRow />
           </CardList>
         </Section>
       )}

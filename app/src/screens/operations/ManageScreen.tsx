@@ -1,3 +1,4 @@
+import { SetupChecklist } from '../../components/accounts/SetupChecklist';
 import { CardList, ListRow, Screen, Section, TileGrid } from '../../components/common';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
@@ -37,6 +38,7 @@ export default function ManageScreen() {
 
   return (
     <Screen fullWidth title={t('manage.title')} subtitle={organisation.name}>
+      <SetupChecklist />
       <TileGrid minTileWidth={300}>{SECTIONS.map(renderSection)}</TileGrid>
     </Screen>
   );

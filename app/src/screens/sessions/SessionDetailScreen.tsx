@@ -19,7 +19,7 @@ import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { goBack, openScreen, useScreenParams } from '../../navigation/navigate';
 import { useApiMutation } from '../../services/api-hooks';
-import { useSession } from '../../services/sessions';
+import { selectOfficeSession, useSession } from '../../services/sessions';
 import { SessionStatusCard } from './SessionStatusCard';
 
 export default function SessionDetailScreen() {
@@ -27,10 +27,18 @@ export default function SessionDetailScreen() {
   const { sessionId } = useScreenParams<'SessionDetail'>();
   const { formatDateRange, formatMoney } = useFormatters();
   const isCoordinator = useHasRole('coordinator');
+  const isAdmin = useHasRole('admin');
   const deleteSession = useApiMutation(sessionsRoutes.deleteSession);
   const sessionQuery = useSession(sessionId);
   if (!sessionQuery.data) return <PendingScreen title={t('common:session')} query={sessionQuery} />;
   const session = sessionQuery.data;
+
+  const openFees = () => openScreen('SessionFees', { sessionId });
+
+  function openRegistrations(): void {
+    selectOfficeSession(sessionId);
+    openScreen('Registrations');
+  }
 
   async function confirmDelete(): Promise<void> {
     const title = t('detail.deleteTitle', { name: session.name });
@@ -72,8 +80,26 @@ export default function SessionDetailScreen() {
           label={t('columns.places')}
         />
         <StatTile icon="hourglass" tone="warning" value={session.waitlistCount} label={t('columns.waitlist')} />
-        <StatTile icon="wallet" tone="good" value={formatMoney(session.feeMinor)} label={t('columns.fee')} />
+        <StatTile
+          icon="wallet"
+          tone="good"
+          value={formatMoney(session.feeMinor)}
+          label={t('columns.fee')}
+          onPress={isAdmin ? openFees : undefined}
+        />
       </TileGrid>
+      <CardList>
+        <ListRow icon="clipboard" tone="info" title={t('detail.registrations')} onPress={openRegistrations} />
+        {isCoordinator && (
+          <ListRow
+            icon="time"
+            tone="warning"
+            title={t('detail.schedule')}
+            onPress={() => openScreen('Schedule', { sessionId })}
+          />
+        )}
+        {isAdmin && <ListRow icon="pricetags" tone="good" title={t('detail.fees')} onPress={openFees} />}
+      </CardList>
       <SessionStatusCard session={session} />
       {session.description !== '' && (
         <Section title={t('detail.about')}>

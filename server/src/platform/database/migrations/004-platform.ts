@@ -16,7 +16,7 @@ create table mails (
 );
 create index on mails (reference) where reference is not null;
 create index on mails (child_id) where child_id is not null;
-create index on mails (org_id, created_at);
+create index on mails (org_id, attempted_at);
 
 -- The most recent call to each of the operator's modules.
 create table gateway_calls (
@@ -30,10 +30,9 @@ create table audit_entries (
   org_id uuid not null references organisations,
   user_id uuid references users,
   action text not null,
-  subject_id text,
+  subject_id uuid,
   details jsonb not null,
   at timestamptz not null
 );
-create index on audit_entries (org_id, id);
-create index on audit_entries (subject_id);
+create index on audit_entries (org_id, at, id);
 `;

@@ -1,0 +1,81 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { DB } from '../platform/database/tables';
+
+/** The rows of each exported table, as a SQL condition. A table that is not listed is not exported. */
+export type ExportConditions = Partial<Record<keyof DB, RawBuilder<unknown>>>;
+
+/** Credentials, and columns that only serve the server's own bookkeeping. */
+export const INTERNAL_COLUMNS = [
+  'password_hash',
+  'checkout_url',
+  'search_name',
+  'search_text',
+  'org_id',
+  'xid',
+  'revision',
+];
+
+/** Columns that only staff may see. A check-out's reason can refer to a release restriction. */
+export const STAFF_ONLY_COLUMNS: Record<string, string[]> = {
+  registrations: ['must_see_medic'],
+  collections: ['reason'],
+};
+
+/** Leaves out medical tables, and the check-out records and release restrictions that only staff may see. */
+export function buildOrganisationConditions(orgId: string): ExportConditions {
+  const inOrganisation = sql`org_id = ${orgId}`;
+  const inSessions = sql`session_id in (select id from sessions where ${inOrganisation})`;
+  const ofChildren = sql`child_id in (select id from children where ${inOrganisation})`;
+  return {
+    organisations: sql`id = ${orgId}`,
+    users: inOrganisation,
+    sessions: inOrganisation,
+    children: inOrganisation,
+    guardians: ofChildren,
+    registrations: inOrganisation,
+    statusChanges: sql`registration_id in (select id from registrations where ${inOrganisation})`,
+    lineItems: inOrganisation,
+    payments: inOrganisation,
+    threads: inOrganisation,
+    messages: inOrganisation,
+    groups: inOrganisation,
+    rooms: inOrganisation,
+    outings: inOrganisation,
+    rosterShifts: inOrganisation,
+    rollCalls: inOrganisation,
+    rollMarks: inSessions,
+    markWithdrawals: inSessions,
+    emergencies: inOrganisation,
+    emergencyActions: inSessions,
+    bands: inOrganisation,
+    auditEntries: inOrganisation,
+  };
+}
+
+/** `releaseRestrictions` is left out: the "do not release to" note is never shown to a parent. */
+export function buildFamilyConditions(childIds: string[]): ExportConditions {
+  const ofChildren = sql`child_id = any(${childIds})`;
+  const ofRegistrations = sql`registration_id in (select id from registrations where ${ofChildren})`;
+  return {
+    children: sql`id = any(${childIds})`,
+    guardians: ofChildren,
+    registrations: ofChildren,
+    sessions: sql`id in (select session_id from registrations where ${ofChildren})`,
+    groups: sql`id in (select group_id from registrations where ${ofChildren})`,
+    rooms: sql`id in (select room_id from registrations where ${ofChildren})`,
+    statusChanges: ofRegistrations,
+    lineItems: ofRegistrations,
+    payments: ofRegistrations,
+    medicalProfiles: ofChildren,
+    medicalChanges: ofChildren,
+    medicationOrders: ofChildren,
+    medicationReviews: ofChildren,
+    doseRecords: ofChildren,
+    clinicVisits: ofChildren,
+    rollMarks: ofChildren,
+    markWithdrawals: ofChildren,
+    bands: ofChildren,
+    bandEvents: ofChildren,
+    collections: ofChildren,
+  };
+}
