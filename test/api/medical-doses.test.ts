@@ -123,6 +123,17 @@ test('a child’s next session carries the doses given in this one', async () =>
   expect(roster.medical.earlierDoseRecords).toMatchObject([{ orderId: order.id, outcome: 'given' }]);
 });
 
+test('deleting a child deletes their orders, doses and reminders', async () => {
+  await runRemindersAt('10:00');
+  await camp.uploadDose(order);
+
+  await server.db.deleteFrom('children').where('id', '=', camp.child.id).execute();
+
+  for (const table of ['medicationOrders', 'doseRecords', 'doseReminders']) {
+    expect(await server.db.selectFrom(table).selectAll().where('childId', '=', camp.child.id).execute()).toEqual([]);
+  }
+});
+
 test('medics are reminded once before a dose is missed, and told once when it is', async () => {
   await runRemindersAt('08:10', '08:31', '08:45', '09:01', '09:02');
 

@@ -23,7 +23,7 @@ export function useGiveCheck(patient: Patient, dose: Dose) {
   function listWarnings(givenAt: string): string[] {
     return [
       ...listGiveWarnings(dose, listLineDoses(patient, dose.order), givenAt).map(describeWarning),
-      ...listUnsyncedDevices(dose, devices, givenAt).map(({ userName, lastSyncedAt }) =>
+      ...listUnsyncedDevices(dose, devices, getCorrectedNow()).map(({ userName, lastSyncedAt }) =>
         t('warnings.unsyncedDevice', { name: userName, time: formatDayTime(lastSyncedAt) }),
       ),
     ];
