@@ -56,6 +56,10 @@ export async function startTestServer({ databaseName, ...options } = {}) {
       await runDueJobs(server.context, AREAS);
     },
     runSweep: (name) => mergeAreaSection(AREAS, 'sweeps')[name](server.context),
-    close: () => server.http.close(),
+    close() {
+      // Chromium opens spare connections that never carry a request, and Node does not count those as idle.
+      server.http.server.closeAllConnections();
+      return server.http.close();
+    },
   };
 }

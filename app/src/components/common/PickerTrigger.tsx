@@ -28,7 +28,7 @@ export function PickerTrigger({ label, valueText, error, icon, button, onPress }
     <Row gap="xs">
       <Touchable
         aria-label={label}
-        aria-valuetext={valueText}
+        accessibilityValue={{ text: valueText }}
         onPress={openPicker}
         style={[fieldStyles.box, styles.grow, Boolean(error) && fieldStyles.invalid]}
       >

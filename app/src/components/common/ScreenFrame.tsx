@@ -12,6 +12,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useStrings } from '../../i18n/useStrings';
 import { refreshQueries } from '../../services/query-client';
+import { syncNow } from '../../services/sync';
 import { useConnectionStore } from '../../store/connection-store';
 import { createStyles, useIsWide } from '../../theme/theme';
 import { SIZES, SPACING } from '../../theme/tokens';
@@ -56,7 +57,7 @@ export function ScreenFrame(props: ScreenFrameProps & { renderContent: (layout: 
   const frame = useSafeAreaFrame();
   const { height, fontScale } = useWindowDimensions();
   const isServerReachable = useConnectionStore((connection) => connection.isServerReachable);
-  const refresh = useAsyncAction(refreshQueries);
+  const refresh = useAsyncAction(() => Promise.all([refreshQueries(), syncNow()]));
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
 
   const bottomInset = Math.max(insets.bottom, SPACING.md) + (hasTabBar ? SIZES.tabBar + SPACING.md : 0);
