@@ -14,7 +14,10 @@ async function hasStoredText(page, text) {
   return (await page.evaluate(readDatabaseFiles)).includes(text);
 }
 
-test('acceptance check 4: 10 marks made offline show on a second device within 10 seconds of reconnecting', async ({ camp, openApp }) => {
+test('acceptance check 4: 10 marks made offline show on a second device within 10 seconds of reconnecting', async ({
+  camp,
+  openApp,
+}) => {
   const { children } = await addOtters(camp, 10);
   const page = await openApp(camp.staff, '/today', INSTALLED_APP);
   const secondPage = await openApp(camp.coordinator, '/today');
@@ -61,7 +64,10 @@ test('a refused mark is listed with its reason until its author deletes it', asy
   await expect(getVisibleText(page, 'Everything is sent')).toBeVisible();
 });
 
-test('signing out with an unsent mark warns first, then erases the downloads and keeps the mark', async ({ camp, openApp }) => {
+test('signing out with an unsent mark warns first, then erases the downloads and keeps the mark', async ({
+  camp,
+  openApp,
+}) => {
   const { children } = await addOtters(camp, 1);
   const page = await openApp(camp.staff, '/today', INSTALLED_APP);
   await goOffline(page);
@@ -89,4 +95,17 @@ test('a second tab can take over from the first, with its marks', async ({ camp,
 
   await expect(getMarkToggle(secondTab, children[0], 'Present')).toBeChecked();
   await expect(getButton(firstTab, /Use this tab instead/)).toBeVisible();
+});
+
+test('a 401 at start-up erases the downloads', async ({ camp, openApp, server }) => {
+  const { children } = await addOtters(camp, 1);
+  const page = await openApp(camp.staff, '/today');
+  await getOttersTile(page).waitFor();
+  await page.goto('/health');
+  await server.db.deleteFrom('signIns').where('userId', '=', camp.staff.id).execute();
+
+  await page.goto('/app/today');
+
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await expect(async () => expect(await hasStoredText(page, children[0].lastName)).toBe(false)).toPass();
 });

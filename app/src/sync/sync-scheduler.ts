@@ -4,6 +4,7 @@ import { throttle } from 'es-toolkit/function';
 import { attemptAsync } from 'es-toolkit/util';
 import { AppState } from 'react-native';
 import { addServerEventListener, subscribeToChannel } from '../api/socket';
+import { queryClient } from '../services/query-client';
 import { useCampStore } from '../store/camp-store';
 import { useConnectionStore } from '../store/connection-store';
 import { coalesceCalls } from './coalesce-calls';
@@ -67,6 +68,10 @@ export function startSyncScheduler(engine: SyncEngine, signal: AbortSignal) {
     subscribeToChannel(SYNC_CHANNEL),
     useConnectionStore.subscribe((connection, previousConnection) => {
       if (connection.isSocketLive && !previousConnection.isSocketLive) recoverMissedEvents();
+    }),
+    // The user's own online write, such as a check-in, must not wait behind the throttle of a large roster.
+    queryClient.getMutationCache().subscribe((event) => {
+      if (event.type === 'updated' && event.action.type === 'success') syncThrottled();
     }),
     addServerEventListener('subscribed', recoverMissedEvents),
     addServerEventListener('facts.stored', receiveFacts),

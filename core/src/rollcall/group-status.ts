@@ -1,7 +1,7 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 import type { RollCallSlot, Roster, RosterGroup } from '../sync/roster';
 import { getRosterIndex } from '../sync/roster-index';
-import { getCurrentSlots, getSlotOpensAt, isWithinLifetime } from './schedule';
+import { coversSlot, getCurrentSlots, isWithinLifetime } from './schedule';
 import { tallyRollCall, type MarkedRollCall, type RollCallTally } from './tally';
 
 /** Where one group stands with its roll calls at this moment. */
@@ -15,11 +15,6 @@ export interface GroupStatus {
   dueSlot?: RollCallSlot;
   /** The scheduled time since which the group has completed no roll call. */
   overdueSlot?: RollCallSlot;
-}
-
-/** A roll call started on the spot stands in for a scheduled one that was open by then. */
-function coversSlot(rollCall: MarkedRollCall, slot: RollCallSlot): boolean {
-  return rollCall.dueAt === slot.dueAt || rollCall.startedAt >= getSlotOpensAt(slot);
 }
 
 /** Every group that has a child checked in, those that `userId` leads first. `rollCalls` are sorted by start. */
@@ -44,8 +39,10 @@ export function listGroupStatuses(
     const members = getRosterIndex(roster).childrenByGroupId.get(groupId) ?? [];
     const children = members.filter(({ status }) => status === 'checkedIn');
     const hadArrived = ({ dueAt }: RollCallSlot) => children.some(({ checkedInAt }) => (checkedInAt ?? '') <= dueAt);
-    const latestRollCall = rollCallsByGroup[String(groupId)]?.at(-1);
-    const isDue = openSlot && hadArrived(openSlot) && !(latestRollCall && coversSlot(latestRollCall, openSlot));
+    const groupRollCalls = rollCallsByGroup[String(groupId)] ?? [];
+    const latestRollCall = groupRollCalls.at(-1);
+    const isDue =
+      openSlot && hadArrived(openSlot) && !groupRollCalls.some((rollCall) => coversSlot(rollCall, openSlot));
     const isOverdue = lateSlot && hadArrived(lateSlot) && !countedGroupIds.has(groupId);
     return {
       group,

@@ -1,5 +1,6 @@
 import { v5 as createNameBasedUuid } from 'uuid';
 import type { RollCallSlot } from '../sync/roster';
+import type { RollCall } from './schemas';
 
 const MINUTE_MS = 60_000;
 const EARLY_START_MS = 30 * MINUTE_MS;
@@ -12,8 +13,9 @@ export function getScheduledRollCallId(sessionId: string, groupId: string | null
   return createNameBasedUuid(`bunkbell:${groupId ?? sessionId}/${slot.date}/${slot.time}`, createNameBasedUuid.URL);
 }
 
-export function getSlotOpensAt(slot: RollCallSlot): string {
-  return new Date(Date.parse(slot.dueAt) - EARLY_START_MS).toISOString();
+/** A scheduled roll call covers its own slot and earlier ones. One on the spot covers every slot open by its start. */
+export function coversSlot({ dueAt, startedAt }: RollCall, slot: RollCallSlot): boolean {
+  return dueAt ? dueAt >= slot.dueAt : Date.parse(startedAt) >= Date.parse(slot.dueAt) - EARLY_START_MS;
 }
 
 export function isWithinLifetime(startedAt: string, now: string): boolean {

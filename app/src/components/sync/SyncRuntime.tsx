@@ -1,8 +1,9 @@
 import { STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { useEffect } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
-import { useTabLockStore } from '../../store/camp-store';
+import { useCampStore, useTabLockStore } from '../../store/camp-store';
 import { useSignInStore } from '../../store/sign-in-store';
 import { clearCampData, restartSync, stopSync } from '../../sync/sync-lifecycle';
 import { Notice, showErrorToast } from '../common';
@@ -14,6 +15,7 @@ export function SyncRuntime() {
   const { roles } = useProfile().user;
   const staffRoleKey = STAFF_ROLES.filter((role) => roles.includes(role)).join();
   const takeOver = useTabLockStore((tabLock) => tabLock.takeOver);
+  const hasFailed = useCampStore((camp) => camp.status === 'failed');
 
   useEffect(() => {
     if (staffRoleKey) restartSync();
@@ -21,5 +23,12 @@ export function SyncRuntime() {
     return stopSync;
   }, [token, staffRoleKey]);
 
-  return takeOver && <Notice banner tone="warning" icon="browsers" text={t('otherTab.takeOver')} onPress={takeOver} />;
+  if (takeOver)
+    return <Notice banner tone="warning" icon="browsers" text={t('otherTab.takeOver')} onPress={takeOver} />;
+  if (!hasFailed) return null;
+  return (
+    <SafeAreaView edges={['top']}>
+      <Notice banner tone="danger" text={t('notRunning')} onPress={restartSync} />
+    </SafeAreaView>
+  );
 }

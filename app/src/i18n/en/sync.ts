@@ -1,6 +1,7 @@
 export default {
   storageFailed:
-    'Bunkbell can’t open its storage on this device. Free some space, leave private browsing, and try again.',
+    'Bunkbell can’t open its storage on this device. Free some space and try again. In a browser, use the https address and leave private browsing.',
+  notRunning: 'Roll calls and alerts aren’t working on this device. Try again',
   saveFailed: 'This wasn’t saved. Check that the device has free space, and try again.',
   otherTab: {
     takeOver: 'Roll calls and alerts are running in another tab. Use this tab instead',

@@ -1,10 +1,12 @@
 import type { Roster } from '@bunkbell/core/sync/roster';
 import { CardList, ListRow, Section } from '../../../components/common';
+import { useHasRole } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
 
 export function DeskLinks({ roster }: { roster: Roster }) {
   const t = useStrings('rollcall');
+  const isCoordinator = useHasRole('coordinator');
   const expectedCount = roster.children.filter(({ status }) => status === 'accepted').length;
   return (
     <Section title={t('desk.title')}>
@@ -29,6 +31,15 @@ export function DeskLinks({ roster }: { roster: Roster }) {
           subtitle={t('desk.bandsText')}
           onPress={() => openScreen('BandWriter')}
         />
+        {isCoordinator && (
+          <ListRow
+            icon="calendar"
+            tone="warning"
+            title={t('desk.schedule')}
+            subtitle={t('desk.scheduleText')}
+            onPress={() => openScreen('Schedule', { sessionId: roster.session.id })}
+          />
+        )}
       </CardList>
     </Section>
   );
