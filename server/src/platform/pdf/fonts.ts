@@ -3,23 +3,25 @@ import { create as parseFont, type Font } from 'fontkit';
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-const resolvePath = createRequire(import.meta.url).resolve;
+const require = createRequire(import.meta.url);
 
-function createFontFamily(regularFile: string, boldFile: string) {
-  const [normal, bold] = [resolvePath(regularFile), resolvePath(boldFile)];
+function createFontFamily(normal: string, bold: string) {
   return { normal, bold, italics: normal, bolditalics: bold };
 }
 
 /** In order of preference. Inter covers Latin, Greek and Cyrillic, DejaVu symbols and more alphabets, Noto Chinese. */
 export const FONT_FAMILIES = {
   Inter: createFontFamily(
-    '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-    '@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf',
+    require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+    require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
   ),
-  DejaVu: createFontFamily('dejavu-fonts-ttf/ttf/DejaVuSans.ttf', 'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'),
+  DejaVu: createFontFamily(
+    require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans.ttf'),
+    require.resolve('dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf'),
+  ),
   Noto: createFontFamily(
-    '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
-    '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf',
+    require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
+    require.resolve('@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf'),
   ),
 };
 
