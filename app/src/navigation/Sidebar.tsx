@@ -4,9 +4,10 @@ import { Button, GradientPanel, Icon, Logo, Row, Text, Touchable } from '../comp
 import { useStrings } from '../i18n/useStrings';
 import { createStyles } from '../theme/theme';
 import { RADII, SIZES, SPACING } from '../theme/tokens';
+import { APP_AREAS } from './areas';
 import { MenuBadge } from './MenuBadge';
 import { navigationRef, openScreen } from './navigate';
-import { useMenus, useSide, type MenuItem } from './screen-registry';
+import { findMenuEntry, useMenus, useSide, type MenuItem } from './screen-registry';
 
 function openMenuItem({ name, tab }: MenuItem): void {
   if (tab) return openScreen(name);
@@ -15,11 +16,22 @@ function openMenuItem({ name, tab }: MenuItem): void {
   );
 }
 
-/** The names of the open screens, topmost first, with the current tab in place of the tab navigator. */
+/** The names of the open screens, from the bottom of the stack, with the current tab in place of the tab navigator. */
 function listOpenScreenNames(state: NavigationState | undefined): string[] {
-  return (state?.routes ?? [])
-    .map((route) => route.state?.routes[route.state.index ?? 0]?.name ?? route.name)
-    .reverse();
+  return (state?.routes ?? []).map((route) => route.state?.routes[route.state.index ?? 0]?.name ?? route.name);
+}
+
+/** The sidebar item that the open screens belong to: their own, or else one of their area, or else Manage or the tab. */
+function findCurrentItem(items: MenuItem[], [tabName, firstScreenName]: string[]): MenuItem | undefined {
+  const area = APP_AREAS.find(({ screens }) => firstScreenName !== undefined && firstScreenName in screens);
+  const areaItems = items.filter(({ name }) => area && name in area.screens);
+  const isManageScreen = firstScreenName !== undefined && findMenuEntry(firstScreenName)?.manage !== undefined;
+  return (
+    areaItems.find(({ name }) => name === firstScreenName || name === tabName) ??
+    areaItems[0] ??
+    items.find(({ name }) => isManageScreen && name === 'Manage') ??
+    items.find(({ name }) => name === tabName)
+  );
 }
 
 export function Sidebar({ navigationState }: { navigationState: NavigationState | undefined }) {
@@ -28,9 +40,7 @@ export function Sidebar({ navigationState }: { navigationState: NavigationState 
   const { sidebarItems } = useMenus(useSide());
   const alarmItem = sidebarItems.find((item) => item.sidebar === 'alarm');
   const linkItems = sidebarItems.filter((item) => item !== alarmItem);
-  const currentName = listOpenScreenNames(navigationState).find((name) =>
-    sidebarItems.some((item) => item.name === name),
-  );
+  const currentName = findCurrentItem(sidebarItems, listOpenScreenNames(navigationState))?.name;
 
   return (
     <GradientPanel role="navigation" style={styles.sidebar}>
