@@ -1,6 +1,6 @@
 import { formatByteCount, LIMITS } from '@bunkbell/core/common/limits';
 import { hasRequestBody, type Route } from '@bunkbell/core/common/route';
-import { isPlainObject } from 'es-toolkit';
+import { attempt, isPlainObject } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import type { UploadedFile } from '../area';
 import { BadInputError, TooLargeError } from '../errors';
@@ -15,7 +15,9 @@ interface RawInput {
 
 // Truncates from the start to keep the extension. Bidirectional controls could disguise it.
 function sanitiseFileName(fileName = ''): string {
-  const characters = [...fileName.replace(/[\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '').trim()];
+  // React Native's FormData percent-encodes file names, and browsers do not.
+  const [, decodedName] = attempt(() => decodeURIComponent(fileName));
+  const characters = [...(decodedName ?? fileName).replace(/[/\\\p{Cc}\p{Cs}\p{Bidi_Control}]/gu, '').trim()];
   return characters.slice(-MAX_FILE_NAME_LENGTH).join('') || 'file';
 }
 
