@@ -1,18 +1,17 @@
 import { SYNC_CHANNEL } from '@bunkbell/core/sync/events';
 import { syncRoutes } from '@bunkbell/core/sync/routes';
-import { AREAS } from '@bunkbell/server/areas';
-import { mergeAreaSection } from '@bunkbell/server/platform/area';
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { DEMO_SESSION_IDS } from '../../dev/demo/demo-camp';
+import { DEMO_ORGANISATION_ID } from '../../dev/demo/logins';
 import { startDemoServer } from '../support/demo-server';
 import { MEDICAL_MARKER, plantMedicalMarker } from '../support/medical-marker';
 import { extractPdfText } from '../support/pdf';
+import { findResourceIds, ROUTES } from '../support/route-table';
 import { connectSocket } from '../support/socket-client';
 
 // `admin` is also a coordinator, and `staffParent` is another child's parent.
 const UNAUTHORISED_LOGINS = ['staff', 'coordinator', 'admin', 'staffParent', 'newParent'];
-const ROUTES = AREAS.flatMap((area) => Object.values(area.routes));
 const READ_ROUTES = ROUTES.filter(({ method }) => method === 'GET');
 const CHILD_WRITE_ROUTES = ROUTES.filter(
   ({ method, references = {} }) =>
@@ -20,9 +19,9 @@ const CHILD_WRITE_ROUTES = ROUTES.filter(
     Object.values(references).some((kind) => ['child', 'registration'].includes(kind)),
 );
 const sessionId = DEMO_SESSION_IDS.running;
-const idsByKind = {};
 const sockets = {};
 let camp;
+let idsByKind;
 let plantedFacts;
 
 beforeAll(async () => {
@@ -45,17 +44,20 @@ beforeAll(async () => {
   plantedFacts = await plantMedicalMarker({ parent, medic, childId, sessionId, ...dates });
   await camp.server.runSweep('sendDoseReminders');
 
-  for (const [kind, { table }] of Object.entries(mergeAreaSection(AREAS, 'resources'))) {
-    idsByKind[kind] = (await camp.db.selectFrom(table).select('id').executeTakeFirst())?.id;
-  }
-  Object.assign(idsByKind, { child: childId, registration: registrationId, session: sessionId, user: parent.id });
+  idsByKind = {
+    ...(await findResourceIds(camp.db, DEMO_ORGANISATION_ID, parent.id)),
+    child: childId,
+    registration: registrationId,
+    session: sessionId,
+    user: parent.id,
+  };
 });
 
 afterAll(() => camp.server.close());
 
-/** Valid input that names the marked child wherever it can. Undefined for a route that needs more than ids and a date. */
+/** Valid input that names the marked child wherever it can. Undefined for a route that needs more than ids and times. */
 function buildInput({ input, references = {} }) {
-  const fields = { date: camp.getDate(0) };
+  const fields = { date: camp.getDate(0), startTime: '09:00', endTime: '17:00' };
   for (const [fieldName, kind] of Object.entries(references)) {
     // Any other optional id is a filter, which could exclude the marked child.
     if (input.shape[fieldName].isOptional() && kind !== 'session') continue;
