@@ -8,14 +8,14 @@ async function waitForLink(server, email) {
   return findMail().body.match(/http\S+/)[0];
 }
 
-async function submitSignIn(page, email) {
+async function submitSignIn(page, email, password = PASSWORD) {
   await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill(PASSWORD);
+  await getField(page, 'Password').fill(password);
   await getButton(page, 'Sign in').click();
 }
 
-async function submitNewPassword(page) {
-  await getField(page, 'New password').fill(PASSWORD);
+async function submitNewPassword(page, password = PASSWORD) {
+  await getField(page, 'New password').fill(password);
   await getField(page, 'New password').press('Enter');
 }
 
@@ -100,6 +100,21 @@ test('an admin who gains the parent role can switch side without a reload', asyn
 
   await page.getByRole('tab', { name: 'Account' }).click();
   await getButton(page, /Switch to my family/).click();
+
+  await expect(page).toHaveURL(/\/app\/home$/);
+});
+
+test('a changed password is confirmed, and works after signing out everywhere', async ({ camp, openApp }) => {
+  const parent = await addUserWithPassword(camp, ['parent']);
+  const page = await openApp(parent, '/account');
+  await getButton(page, 'Change password').click();
+  await getField(page, 'Current password').fill(PASSWORD);
+  await submitNewPassword(page, 'heron paddle compass');
+  await expect(getVisibleText(page, /Password changed/)).toBeVisible();
+
+  await getButton(page, /Sign out everywhere/).click();
+  await getButton(page, 'Sign out everywhere').click();
+  await submitSignIn(page, parent.email, 'heron paddle compass');
 
   await expect(page).toHaveURL(/\/app\/home$/);
 });
