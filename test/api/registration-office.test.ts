@@ -167,6 +167,12 @@ describe('late arrival', () => {
     expect((await requestLateArrival({ parentId: camp.staff.id })).body.fields).toHaveProperty('parentId');
   });
 
+  test('an imported parent who has not been invited yet cannot be given a child', async () => {
+    const parent = await camp.addUser(['parent'], { passwordHash: null });
+
+    expect((await requestLateArrival({ parentId: parent.id })).body.fields).toHaveProperty('parentId');
+  });
+
   test('a child of another family cannot be registered under this parent', async () => {
     const otherChild = await camp.addChild({ parent: await camp.addUser(['parent']) });
 

@@ -21,20 +21,20 @@ export function listParentChildren(context: Context, { id, ...page }: PageInput 
   return fetchPage(query, page);
 }
 
-async function assertIsParent(context: Context, userId: string): Promise<void> {
+async function assertIsInvitedParent(context: Context, userId: string): Promise<void> {
   const user = await context.db
     .selectFrom('users')
     .select('roles')
     .where('id', '=', userId)
-    .where('removedAt', 'is', null)
+    .where('accountStatus', 'in', ['active', 'invited'])
     .executeTakeFirst();
-  if (!user?.roles.includes('parent')) throw new BadInputError('Choose an invited parent.', 'parentId');
+  if (!user?.roles.includes('parent')) throw new BadInputError('Choose a parent who has been invited.', 'parentId');
 }
 
 /** Consents and medical details are left for a guardian or a medic, since the coordinator may give neither. */
 export async function registerLateArrival(outerContext: ActorContext, arrival: LateArrival): Promise<Registration> {
   const { id, parentId, emergencyContacts } = arrival;
-  await assertIsParent(outerContext, parentId);
+  await assertIsInvitedParent(outerContext, parentId);
   return registerOnce(outerContext, arrival, async (context, session, knownChild) => {
     if (session.status !== 'open' && session.status !== 'running') {
       throw new RuleError('session_not_open', `${session.name} is neither open nor running.`);

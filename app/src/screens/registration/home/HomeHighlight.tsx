@@ -1,3 +1,4 @@
+import type { FamilyBalance } from '@bunkbell/core/billing/balances';
 import { countDaysBetween } from '@bunkbell/core/common/dates';
 import { findNextStay, isPayable } from '@bunkbell/core/registration/family-overview';
 import type { Child, FamilyRegistration } from '@bunkbell/core/registration/schemas';
@@ -8,8 +9,6 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
 import { useFamilyBalance } from '../../../services/billing';
-
-type FamilyBalance = NonNullable<ReturnType<typeof useFamilyBalance>['data']>;
 
 const DISPLAY_CHARACTER_WIDTH = 23;
 /** The margins around the figure, and the button beside it. */

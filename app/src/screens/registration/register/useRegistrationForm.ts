@@ -14,7 +14,6 @@ import { useState } from 'react';
 import { ApiError, getErrorMessage } from '../../../api/api-error';
 import { callApi, uploadFile, type PickedFile } from '../../../api/client';
 import { showToast } from '../../../components/common';
-import { toMedicalFormValues } from '../../../components/medical/medical-form';
 import { useDraftAutosave } from '../../../hooks/useDraft';
 import { useForm, type Form } from '../../../hooks/useForm';
 import { useStrings } from '../../../i18n/useStrings';
