@@ -101,7 +101,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.amber,
     boxShadow: SHADOWS.floating,
   },
-  tallTray: { width: 220, maxHeight: 520, marginTop: 200 },
+  tallTray: { width: 152, maxHeight: 640 },
   content: { padding: SPACING.sm, gap: SPACING.xs },
   chip: { paddingHorizontal: SPACING.sm, paddingVertical: 6, borderRadius: SPACING.sm, backgroundColor: colors.white },
 }));

@@ -226,6 +226,14 @@ describe('a "do not release to" note', () => {
     expect((await parent.call(getStay, { id })).releaseRestriction).toBeNull();
   });
 
+  test('cannot reach a guardian on the staff through a coordinator’s reason', async () => {
+    const parent = await camp.addUser(['staff', 'parent']);
+    const { id } = await addRestrictedZara({ parent });
+    await camp.coordinator.call(checkOut, { id, ...OTHER_COLLECTOR });
+
+    expect((await parent.call(getStay, { id })).collections).toMatchObject([{ reason: null }]);
+  });
+
   test('stops a guardian who is on the staff from releasing the child', async () => {
     const parent = await camp.addUser(['staff', 'parent']);
     const { id } = await addRestrictedZara({ parent });

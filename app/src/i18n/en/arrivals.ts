@@ -8,7 +8,7 @@ export default {
   arrivedAt: 'Arrived {{time}}',
   collectedBy: 'Collected by {{name}}',
   releasedBy: 'Released by {{name}}',
-  reason: 'Not on the family’s list: {{reason}}',
+  reason: 'Coordinator’s reason: {{reason}}',
   seeMedic: 'See the medic before leaving',
   flags: {
     notAccepted: 'Not accepted yet',

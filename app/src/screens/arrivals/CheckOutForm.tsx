@@ -1,6 +1,7 @@
 import { isNamedInRestriction } from '@bunkbell/core/arrivals/release-rules';
 import { arrivalsRoutes } from '@bunkbell/core/arrivals/routes';
 import { namedCollectorFormSchema, otherCollectorFormSchema, type StayDetail } from '@bunkbell/core/arrivals/schemas';
+import { partition } from 'es-toolkit/array';
 import { useState } from 'react';
 import { FormSheet } from '../../components/accounts/FormSheet';
 import {
@@ -80,6 +81,9 @@ export function CheckOutForm({ stay, header }: { stay: StayDetail; header: Scree
     onSubmit: ({ collectorId }) => checkOut({ id: stay.id, collectorId }).then(() => playHaptic('success')),
   });
   const name = stay.child.firstName;
+  const [restrictedCollectors, allowedCollectors] = partition(stay.collectors, (collector) =>
+    isNamedInRestriction(collector.name, stay.releaseRestriction),
+  );
 
   function chooseSomeoneElse(): void {
     if (isCoordinator) setIsOtherSheetOpen(true);
@@ -94,22 +98,28 @@ export function CheckOutForm({ stay, header }: { stay: StayDetail; header: Scree
       <Section title={t('checkOut.question')}>
         <FieldError message={form.bindField('collectorId').error} />
         <Column role="radiogroup" aria-label={t('checkOut.question')}>
-          {stay.collectors.map((collector) => {
-            const isRestricted = isNamedInRestriction(collector.name, stay.releaseRestriction);
-            return (
-              <RadioCard
-                key={collector.id}
-                leading={<Avatar name={collector.name} />}
-                label={collector.name}
-                description={isRestricted ? t('checkOut.restricted') : (collector.relationship ?? t('guardian'))}
-                disabled={isRestricted}
-                isSelected={collector.id === form.values.collectorId}
-                onSelect={() => form.setValues({ collectorId: collector.id })}
-              />
-            );
-          })}
+          {allowedCollectors.map((collector) => (
+            <RadioCard
+              key={collector.id}
+              leading={<Avatar name={collector.name} />}
+              label={collector.name}
+              description={collector.relationship ?? t('guardian')}
+              isSelected={collector.id === form.values.collectorId}
+              onSelect={() => form.setValues({ collectorId: collector.id })}
+            />
+          ))}
         </Column>
         <CardList>
+          {restrictedCollectors.map((collector) => (
+            <ListRow
+              key={collector.id}
+              icon="hand-left"
+              tone="danger"
+              title={collector.name}
+              titleColor="danger"
+              subtitle={t('checkOut.restricted')}
+            />
+          ))}
           <ListRow
             icon="help"
             tone="danger"

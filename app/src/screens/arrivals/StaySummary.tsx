@@ -1,12 +1,12 @@
 import type { Stay } from '@bunkbell/core/arrivals/schemas';
 import { getFullName } from '@bunkbell/core/registration/child';
 import type { ReactNode } from 'react';
-import { Card, Column, joinDetails, Notice, Row, Text } from '../../components/common';
+import { Card, Column, joinDetails, Row, Text } from '../../components/common';
 import { AllergyFlag } from '../../components/medical/AllergyFlag';
 import { ChildAvatar } from '../../components/registration/ChildAvatar';
 import { useStrings } from '../../i18n/useStrings';
 
-/** The child's card. `children` are further notices. */
+/** The child's card. `children` are its notices. */
 export function StaySummary({ stay, children }: { stay: Stay; children?: ReactNode }) {
   const t = useStrings('arrivals');
   return (

@@ -1,10 +1,4 @@
-import {
-  BandError,
-  writeTag,
-  type BandFailure,
-  type ConnectedTag,
-  type WriteStep,
-} from '@bunkbell/core/bands/write-tag';
+import { BandError, writeTag, type BandFailure, type WriteStep } from '@bunkbell/core/bands/write-tag';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { getErrorMessage } from '../../api/api-error';
 import { showErrorToast } from '../../components/common';
@@ -22,6 +16,12 @@ export interface WriteAttempt {
   outcome?: 'done' | BandFailure;
 }
 
+function reportFailure(error: unknown): BandFailure {
+  if (error instanceof BandError) return error.failure;
+  showErrorToast(error);
+  return 'cancelled';
+}
+
 /** Writes one tag per attempt. `attempt` is undefined before the first. */
 export function useTagWriter(child: SessionChild, nfcPort: NfcPort | undefined, startsAtOnce: boolean) {
   const t = useStrings('bands');
@@ -29,41 +29,33 @@ export function useTagWriter(child: SessionChild, nfcPort: NfcPort | undefined, 
   const isAlertShowing = useDisplayStore((display) => display.areModalsSuspended);
   const isRunning = useIsScreenFocused() && !isAlertShowing && attempt !== undefined && !attempt.outcome;
 
-  function writeBand(tag: ConnectedTag): Promise<void> {
-    return writeTag(tag, {
-      childId: child.id,
-      band: findKnownBand(tag.uid),
-      onStep: (step) => setAttempt((current) => ({ ...current, step })),
-      saveChange: (action) => recordBandEvent(child, tag.uid, action),
-    });
-  }
-
-  function finishAttempt(outcome: WriteAttempt['outcome']): void {
-    setAttempt((current) => ({ ...current, outcome }));
-    if (outcome !== 'cancelled') playHaptic(outcome === 'done' ? 'success' : 'error');
-  }
-
-  const runAttempt = useEffectEvent(async (port: NfcPort, signal: AbortSignal) => {
-    try {
-      await port.connectTag({
-        signal,
-        prompt: t('writer.systemPrompt', { name: child.firstName }),
-        onTag: writeBand,
-        describeError: (error) =>
-          error instanceof BandError ? t(`failure.${error.failure}.title`) : getErrorMessage(error),
-      });
-      finishAttempt('done');
-    } catch (error) {
-      if (signal.aborted) return;
-      if (!(error instanceof BandError)) showErrorToast(error);
-      finishAttempt(error instanceof BandError ? error.failure : 'cancelled');
-    }
-  });
+  const writeBand = useEffectEvent((port: NfcPort, signal: AbortSignal) =>
+    port.connectTag({
+      signal,
+      prompt: t('writer.systemPrompt', { name: child.firstName }),
+      describeError: (error) =>
+        error instanceof BandError ? t(`failure.${error.failure}.title`) : getErrorMessage(error),
+      onTag: (tag) =>
+        writeTag(tag, {
+          childId: child.id,
+          band: findKnownBand(tag.uid),
+          onStep: (step) => setAttempt((current) => ({ ...current, step })),
+          saveChange: (action) => recordBandEvent(child, tag.uid, action),
+        }),
+    }),
+  );
 
   useEffect(() => {
     if (!isRunning || !nfcPort) return;
     const controller = new AbortController();
-    void runAttempt(nfcPort, controller.signal);
+    void writeBand(nfcPort, controller.signal)
+      .then(() => 'done' as const, reportFailure)
+      .then((outcome) => {
+        // Stays armed when only interrupted, such as by another screen.
+        if (outcome === 'cancelled' && controller.signal.aborted) return;
+        setAttempt((current) => ({ ...current, outcome }));
+        if (outcome !== 'cancelled') playHaptic(outcome === 'done' ? 'success' : 'error');
+      });
     return () => controller.abort();
   }, [isRunning, nfcPort]);
 
