@@ -1,12 +1,12 @@
 import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
 import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { isQrScanningSupported } from './qr-decoder';
+import { prepareQrDecoder } from './qr-decoder';
 
-export type CameraState = `${PermissionResponse['status']}` | 'unsupported';
+type CameraState = `${PermissionResponse['status']}` | 'unsupported';
 
 export async function getCameraState(): Promise<CameraState> {
-  return (await isQrScanningSupported()) ? (await Camera.getCameraPermissionsAsync()).status : 'unsupported';
+  return (await prepareQrDecoder()) ? (await Camera.getCameraPermissionsAsync()).status : 'unsupported';
 }
 
 export async function requestCameraPermission(): Promise<CameraState> {

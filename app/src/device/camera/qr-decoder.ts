@@ -1,4 +1,4 @@
-/** Phones decode QR codes natively. */
-export function isQrScanningSupported(): Promise<boolean> {
+/** Resolves to whether the device can scan. Phones decode QR codes natively. */
+export function prepareQrDecoder(): Promise<boolean> {
   return Promise.resolve(true);
 }
