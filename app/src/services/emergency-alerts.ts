@@ -83,7 +83,11 @@ export function useEmergencyAlert(): EmergencyAlert | undefined {
     const withdrawal = withdrawals.find((item) => item.isLate && !isKnown(item));
     const emergency = findBoardEmergency(emergencies, withdrawal?.rollCallId);
     if (!withdrawal || !emergency) return undefined;
-    const acknowledge = () => recordActions(createAction('acknowledge', emergency, { targetId: withdrawal.id }));
+    const acknowledge = async () => {
+      // An all-clear that is still unread must not follow this alert.
+      await endAlert?.acknowledge();
+      await recordActions(createAction('acknowledge', emergency, { targetId: withdrawal.id }));
+    };
     return { kind: 'lateWithdrawal', emergency, withdrawal, acknowledge };
   }
 

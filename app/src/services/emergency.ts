@@ -1,11 +1,12 @@
 import { applyEmergencyFacts } from '@bunkbell/core/emergency/apply-facts';
-import { deriveBoard, listRollCallIds, type Board } from '@bunkbell/core/emergency/board';
+import { deriveBoard, listRollCallIds, type Board, type BoardMark } from '@bunkbell/core/emergency/board';
 import { isOngoing, type Emergency } from '@bunkbell/core/emergency/emergency';
 import type { Roster } from '@bunkbell/core/sync/roster';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { shallow } from 'zustand/shallow';
 import { useProfile } from '../hooks/useProfile';
 import { useCampStore } from '../store/camp-store';
 import type { CampState, LocalFact } from '../sync/camp-state';
@@ -43,8 +44,12 @@ export function useOngoingEmergencies(): LocalEmergency[] {
   );
 }
 
+function selectRoster(camp: CampState, sessionId: string | undefined): Roster | undefined {
+  return camp.rosters.find(({ session }) => session.id === sessionId);
+}
+
 export function useSessionRoster(sessionId: string | undefined): Roster | undefined {
-  return useCampStore((camp) => camp.rosters.find(({ session }) => session.id === sessionId));
+  return useCampStore((camp) => selectRoster(camp, sessionId));
 }
 
 export function listCheckedInChildIds(roster: Roster): string[] {
@@ -52,26 +57,42 @@ export function listCheckedInChildIds(roster: Roster): string[] {
 }
 
 /** Every mark that counts for the emergency, one list per roll call. */
-export function useMarkLists({ id }: Emergency) {
-  return useCampStore(
-    useShallow((camp) =>
-      listRollCallIds(id, selectEmergencies(camp))
-        .map((rollCallId) => camp.marksByRollCallId.get(rollCallId))
-        .filter((marks) => marks !== undefined),
-    ),
-  );
+export function selectMarkLists(camp: CampState, emergencyId: string) {
+  return listRollCallIds(emergencyId, selectEmergencies(camp))
+    .map((rollCallId) => camp.marksByRollCallId.get(rollCallId))
+    .filter((marks) => marks !== undefined);
 }
 
-export function useBoard(emergency: LocalEmergency): Board {
-  const emergencies = useEmergencies();
-  const roster = useSessionRoster(emergency.sessionId);
-  const withdrawals = useCampStore((camp) => camp.facts.markWithdrawals);
-  const markLists = useMarkLists(emergency);
-  return useMemo(() => {
-    const marks = markLists.flat();
-    // The roster stands in for the server's `unaccounted` marks until they have been downloaded.
-    const usesRoster = isOngoing(emergency) || !marks.some(({ state }) => state === 'unaccounted');
-    const checkedInChildIds = roster && usesRoster ? listCheckedInChildIds(roster) : [];
-    return deriveBoard(emergency.id, { emergencies, marks, withdrawals, checkedInChildIds });
-  }, [emergency, emergencies, roster, withdrawals, markLists]);
+const boardCache = new WeakMap<Emergency, { inputs: unknown[]; board: Board }>();
+
+/** Derived once per change, however many rows and bars read it. */
+function selectBoard(camp: CampState, emergency: Emergency): Board {
+  const emergencies = selectEmergencies(camp);
+  const roster = selectRoster(camp, emergency.sessionId);
+  const withdrawals = camp.facts.markWithdrawals;
+  const markLists = selectMarkLists(camp, emergency.id);
+  const inputs = [emergencies, roster, withdrawals, ...markLists];
+  const cached = boardCache.get(emergency);
+  if (cached && shallow(cached.inputs, inputs)) return cached.board;
+
+  const marks = markLists.flat();
+  // The roster stands in for the server's `unaccounted` marks until they have been downloaded.
+  const usesRoster = isOngoing(emergency) || !marks.some(({ state }) => state === 'unaccounted');
+  const checkedInChildIds = roster && usesRoster ? listCheckedInChildIds(roster) : [];
+  const board = deriveBoard(emergency.id, { emergencies, marks, withdrawals, checkedInChildIds });
+  boardCache.set(emergency, { inputs, board });
+  return board;
+}
+
+export function useBoard(emergency: Emergency): Board {
+  return useCampStore((camp) => selectBoard(camp, emergency));
+}
+
+export function useBoardCounts(emergency: Emergency): Board['counts'] {
+  return useCampStore(useShallow((camp) => selectBoard(camp, emergency).counts));
+}
+
+/** Undefined while the child is not safe. */
+export function useSafeMarks(emergency: Emergency, childId: string): BoardMark[] | undefined {
+  return useCampStore(useShallow((camp) => selectBoard(camp, emergency).safeMarksByChildId.get(childId)));
 }

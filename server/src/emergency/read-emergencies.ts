@@ -6,16 +6,19 @@ import type { emergencyRoutes } from '@bunkbell/core/emergency/routes';
 import { emergencyActionSchema, markWithdrawalSchema } from '@bunkbell/core/emergency/actions';
 import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
-import type { ActorContext, Context } from '../platform/context';
+import { getNow, type ActorContext, type Context } from '../platform/context';
 import { fetchPage } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
 
 export const EMERGENCY_COLUMNS = emergencySchema.keyof().options;
 
-/** SQL condition on `sessions`. Staff phones hold such a session whatever its status. */
-export const hasOpenEmergency = sql<boolean>`exists (
-  select from emergencies where session_id = sessions.id and emergencies.status in ('active', 'pending')
-)`;
+/** SQL condition on `sessions`. Phones hold such a session whatever its status, for long enough to show the all-clear. */
+export function hasRecentEmergency(context: Context) {
+  return sql<boolean>`exists (
+    select from emergencies where session_id = sessions.id
+      and (emergencies.status in ('active', 'pending') or ended_at + interval '1 hour' > ${getNow(context)})
+  )`;
+}
 
 export function selectEmergencies(context: Context) {
   return context.db.selectFrom('emergencies').select(EMERGENCY_COLUMNS);

@@ -3,7 +3,7 @@ import { LIMITS } from '@bunkbell/core/common/limits';
 import type { SyncDevice } from '@bunkbell/core/sync/routes';
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
-import { hasOpenEmergency } from '../emergency/read-emergencies';
+import { hasRecentEmergency } from '../emergency/read-emergencies';
 import { getNow, getToday, type ActorContext } from '../platform/context';
 
 /** A phone that has been silent for longer is presumed to be out of use. */
@@ -37,7 +37,7 @@ async function listHeldSessionIds(context: ActorContext): Promise<string[]> {
     select id from sessions
     where org_id = ${context.actor.orgId} and (
       status = 'running'
-      or ${hasOpenEmergency}
+      or ${hasRecentEmergency(context)}
       or status = 'open' and (
         start_date <= ${getToday(context)}
         or (select true from registrations where session_id = sessions.id and status = 'checkedIn' limit 1)

@@ -2,7 +2,7 @@ import { hasAnyRole, STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { createEmptyFactSet, FACT_KIND_NAMES, FACT_KINDS, type FactKindName } from '@bunkbell/core/sync/facts';
 import type { syncRoutes } from '@bunkbell/core/sync/routes';
 import { sql, type SqlBool } from 'kysely';
-import { hasOpenEmergency } from '../emergency/read-emergencies';
+import { hasRecentEmergency } from '../emergency/read-emergencies';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
@@ -37,7 +37,7 @@ function getSyncState(context: ActorContext, sessionId: string, kindNames: FactK
     .selectFrom('sessions')
     .select([
       'status',
-      hasOpenEmergency.as('hasOpenEmergency'),
+      hasRecentEmergency(context).as('hasRecentEmergency'),
       // Read before the facts and the roster: whatever commits in between is sent again by the next pull.
       sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('nextXid'),
       sql<number>`(
@@ -57,7 +57,7 @@ export async function getChanges(context: ActorContext, input: HandlerInput<type
   const kindNames = FACT_KIND_NAMES.filter((name) => hasAnyRole(roles, FACT_KINDS[name].access));
   const claimedCursor = parseCursor(input.cursor, roleKey);
   const state = await getSyncState(context, sessionId, kindNames, claimedCursor?.xid);
-  if (state.status === 'closed' && !state.hasOpenEmergency && !roles.includes('coordinator'))
+  if (state.status === 'closed' && !state.hasRecentEmergency && !roles.includes('coordinator'))
     throw new ForbiddenError();
 
   // A cursor ahead of the database was issued before a restore from backup.

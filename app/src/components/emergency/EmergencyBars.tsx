@@ -5,7 +5,7 @@ import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
 import {
-  useBoard,
+  useBoardCounts,
   useEmergencies,
   useOngoingEmergencies,
   useSessionRoster,
@@ -41,7 +41,7 @@ function Bar({ icon, text, color, backgroundColor, onPress }: BarProps) {
 
 function BoardBar({ emergency, namesSession }: { emergency: LocalEmergency; namesSession: boolean }) {
   const t = useStrings('emergency');
-  const { counts } = useBoard(emergency);
+  const counts = useBoardCounts(emergency);
   const roster = useSessionRoster(emergency.sessionId);
   const isLive = useIsBoardLive(emergency.id);
   const { icon, gradient } = TYPE_STYLES[emergency.type];

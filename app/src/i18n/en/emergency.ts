@@ -106,7 +106,7 @@ export default {
   },
   board: {
     elapsed: '{{time}} elapsed',
-    silent: 'Silent',
+    silent: 'Silent · Keep everyone in',
     safe: 'Safe',
     unaccounted: 'Unaccounted',
     ofTotal: 'of {{total}}',
@@ -164,7 +164,10 @@ export default {
     savedMarks_one: '{{count}} mark is saved on this phone.',
     savedMarks_other: '{{count}} marks are saved on this phone.',
     sending: 'Sending the alert…',
-    unsent: 'Nobody else has been alerted yet. Shout, ring the bell or use the radio.',
+    unsent: {
+      evacuation: 'Nobody else has been alerted yet. Shout, ring the bell or use the radio.',
+      lockdown: 'Nobody else has been alerted yet. Use the camp’s lockdown signal if it’s safe to.',
+    },
     pending: 'Coordinators have been alerted. Other staff haven’t.',
   },
   staff: {

@@ -4,14 +4,14 @@ import { getEmergencyTitle, TYPE_STYLES } from '../../components/emergency/descr
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
-import { useBoard, useSessionRoster, type LocalEmergency } from '../../services/emergency';
+import { useBoardCounts, useSessionRoster, type LocalEmergency } from '../../services/emergency';
 import { useIsBoardLive } from '../../services/emergency-channel';
 import { RestartButtons } from './RestartButtons';
 
 export function OngoingCard({ emergency }: { emergency: LocalEmergency }) {
   const t = useStrings('emergency');
   const { formatInstant } = useFormatters();
-  const { counts } = useBoard(emergency);
+  const counts = useBoardCounts(emergency);
   const roster = useSessionRoster(emergency.sessionId);
   const isLive = useIsBoardLive(emergency.id);
   const isCoordinator = useHasRole('coordinator');

@@ -10,6 +10,7 @@ import {
   TYPE_STYLES,
 } from '../../../components/emergency/describe-emergency';
 import { useStrings } from '../../../i18n/useStrings';
+import { useBoardCounts } from '../../../services/emergency';
 import { useNow } from '../../../services/sync';
 import { useCampStore } from '../../../store/camp-store';
 import type { ColorName } from '../../../theme/colors';
@@ -28,7 +29,17 @@ function Count({ value, label, color }: { value: number; label: string; color: C
   );
 }
 
-function CountsCard({ counts }: Pick<Board, 'counts'>) {
+function ElapsedTime({ startedAt }: { startedAt: string }) {
+  const t = useStrings('emergency');
+  const now = useNow(1000);
+  return (
+    <Text variant="caption" color="white" tabular maxFontSizeMultiplier={1.2}>
+      {t('board.elapsed', { time: formatElapsedTime(startedAt, now) })}
+    </Text>
+  );
+}
+
+function CountsCard({ emergency, counts }: { emergency: Emergency; counts: Board['counts'] }) {
   const t = useStrings('emergency');
   const colors = useColors();
   return (
@@ -44,42 +55,45 @@ function CountsCard({ counts }: Pick<Board, 'counts'>) {
           {t('board.ofTotal', counts)}
         </Text>
       </Row>
-      <ProgressBar
-        onGradient
-        value={counts.safe}
-        total={counts.total}
-        label={t('board.safe')}
-        fillColor={colors.white}
-      />
+      <Row>
+        <Column grow>
+          <ProgressBar
+            onGradient
+            value={counts.safe}
+            total={counts.total}
+            label={t('board.safe')}
+            fillColor={colors.white}
+          />
+        </Column>
+        {!emergency.endedAt && <ElapsedTime startedAt={emergency.startedAt} />}
+      </Row>
     </GlassCard>
   );
 }
 
-interface BoardHeaderProps extends Pick<Board, 'counts'> {
+interface BoardHeaderProps {
   emergency: Emergency;
   sessionName: string;
   isSearching: boolean;
   onToggleSearch: () => void;
 }
 
-export function BoardHeader({ emergency, sessionName, counts, isSearching, onToggleSearch }: BoardHeaderProps) {
+export function BoardHeader({ emergency, sessionName, isSearching, onToggleSearch }: BoardHeaderProps) {
   const t = useStrings('emergency');
-  const now = useNow(1000);
+  const counts = useBoardCounts(emergency);
   const hasSeveralSessions = useCampStore((camp) => camp.rosters.length > 1);
-  const { type, startedAt, endedAt } = emergency;
-  const situation = endedAt
-    ? describeOutcome(emergency).label
-    : joinDetails(
-        type === 'lockdown' ? t('board.silent') : describeMusterPoint(emergency),
-        t('board.elapsed', { time: formatElapsedTime(startedAt, now) }),
-      );
+  const { type, endedAt } = emergency;
+  const isResolved = endedAt !== null && (counts.unaccounted === 0 || emergency.status === 'filed');
+  const instruction =
+    type === 'lockdown' ? t('board.silent') : (describeMusterPoint(emergency) ?? t('instructions.evacuation'));
+  const situation = endedAt ? isResolved && describeOutcome(emergency).label : instruction;
   return (
     <ScreenHeader
       title={getEmergencyTitle(emergency)}
       // While searching, the counts shrink to one line to leave room for the keyboard.
       subtitle={isSearching ? t('countSummary', counts) : joinDetails(hasSeveralSessions && sessionName, situation)}
-      hero={!isSearching && <CountsCard counts={counts} />}
-      gradient={endedAt ? 'navy' : TYPE_STYLES[type].gradient}
+      hero={!isSearching && <CountsCard emergency={emergency} counts={counts} />}
+      gradient={isResolved ? 'navy' : TYPE_STYLES[type].gradient}
       actions={[
         {
           icon: isSearching ? 'close' : 'search',

@@ -6,7 +6,6 @@ import { getRosterIndex } from '@bunkbell/core/sync/roster-index';
 import { partition, uniq } from 'es-toolkit/array';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 import {
   Button,
   Column,
@@ -15,6 +14,7 @@ import {
   joinDetails,
   Pill,
   Row,
+  showErrorToast,
   showToast,
   Text,
   Touchable,
@@ -27,6 +27,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useProfile } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
+import { useSafeMarks } from '../../../services/emergency';
 import { markChildSafe, withdrawMarks } from '../../../services/emergency-commands';
 import { SIZES, SPACING } from '../../../theme/tokens';
 
@@ -37,14 +38,13 @@ interface BoardRowProps {
   emergency: Emergency;
   roster: Roster;
   child: RosterChild;
-  safeMarks?: BoardMark[];
   lastSeen?: BoardMark;
   /** The latest mark of a routine roll call, whatever its state. */
   latestMark?: BoardMark;
   outing?: Roster['outings'][number];
 }
 
-function RowControl({ emergency, roster, child, safeMarks }: BoardRowProps) {
+function RowControl({ emergency, roster, child, safeMarks }: BoardRowProps & { safeMarks?: BoardMark[] }) {
   const t = useStrings('emergency');
   const { user } = useProfile();
   const { guardStyle, startGuard } = usePressGuard();
@@ -55,9 +55,10 @@ function RowControl({ emergency, roster, child, safeMarks }: BoardRowProps) {
     person: uniq(otherMarks.map(({ byUserId }) => getStaffName(roster, byUserId))).join(', '),
   };
 
-  function markSafe(): Promise<void> {
+  // Returns no promise, because drawing the button's spinner would take longer than the write.
+  function markSafe(): void {
     startGuard();
-    return markChildSafe(emergency, child.id);
+    markChildSafe(emergency, child.id).catch(showErrorToast);
   }
 
   async function undoOwnMarks(): Promise<void> {
@@ -108,7 +109,8 @@ function RowControl({ emergency, roster, child, safeMarks }: BoardRowProps) {
 
 /** Has the same height whether or not the child is safe, so that marking one moves no other row. */
 function BoardRowContent(props: BoardRowProps) {
-  const { roster, child, safeMarks, lastSeen, latestMark, outing } = props;
+  const { emergency, roster, child, lastSeen, latestMark, outing } = props;
+  const safeMarks = useSafeMarks(emergency, child.id);
   const t = useStrings('emergency');
   const { user } = useProfile();
   const { formatInstant } = useFormatters();
@@ -166,16 +168,12 @@ function BoardRowContent(props: BoardRowProps) {
         </View>
       </Column>
       <View style={{ width: CONTROL_WIDTH * Math.min(fontScale, 1.3) }}>
-        <RowControl {...props} />
+        <RowControl {...props} safeMarks={safeMarks} />
       </View>
     </Row>
   );
 }
 
-export const BoardRow = memo(
-  BoardRowContent,
-  ({ safeMarks: previousMarks, ...previousProps }, { safeMarks, ...props }) =>
-    shallow(previousProps, props) && shallow(previousMarks, safeMarks),
-);
+export const BoardRow = memo(BoardRowContent);
 
 const styles = StyleSheet.create({ row: { paddingVertical: SPACING.md }, hidden: { opacity: 0 } });

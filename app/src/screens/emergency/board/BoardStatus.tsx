@@ -6,7 +6,7 @@ import { findStaffName } from '../../../components/emergency/describe-emergency'
 import { useFormatters } from '../../../hooks/useFormatters';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
-import { selectEmergencies, useMarkLists, type LocalEmergency } from '../../../services/emergency';
+import { selectEmergencies, selectMarkLists, type LocalEmergency } from '../../../services/emergency';
 import { useIsBoardLive } from '../../../services/emergency-channel';
 import { useIsLive } from '../../../services/sync';
 import { useCampStore } from '../../../store/camp-store';
@@ -35,9 +35,12 @@ function StaleNotice({ emergency, onPress }: { emergency: LocalEmergency; onPres
   const { isServerReachable, isSocketLive } = useConnectionStore();
   const hasSyncFailed = useCampStore((camp) => camp.error !== null);
   const time = formatInstant(useCampStore((camp) => camp.lastSyncedAt) ?? emergency.startedAt);
-  const count = useMarkLists(emergency)
-    .flat()
-    .filter(({ synced }) => !synced).length;
+  const count = useCampStore(
+    (camp) =>
+      selectMarkLists(camp, emergency.id)
+        .flat()
+        .filter(({ synced }) => !synced).length,
+  );
 
   function getText(): string {
     if (!isServerReachable) return `${t('status.noSignal', { time })}\n${t('status.savedMarks', { count })}`;
@@ -91,7 +94,7 @@ export const BoardStatus = memo(function BoardStatus({ emergency, roster }: Stat
   return (
     <>
       {!synced && !endedAt && (isUploadBlocked || !isSocketLive) && (
-        <Notice banner tone="danger" icon="megaphone" text={t('status.unsent')} />
+        <Notice banner tone="danger" icon="megaphone" text={t(`status.unsent.${emergency.type}`)} />
       )}
       {endedAt && (
         <Notice

@@ -1,5 +1,5 @@
 import { union } from 'es-toolkit/array';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ViewProps } from 'react-native';
 import { usePressGuard } from '../../../components/emergency/usePressGuard';
 
@@ -19,10 +19,6 @@ export function useStableRows(currentIds: string[], viewKey: string) {
   if (shown.viewKey !== viewKey || rowIds.length !== shown.ids.length) setShown({ viewKey, ids: rowIds });
   const isOutdated = rowIds.some((id, index) => id !== currentIds[index]);
 
-  const showCurrentIds = useEffectEvent(() => {
-    setShown({ viewKey, ids: currentIds });
-    startGuard();
-  });
   useEffect(() => {
     if (!isOutdated) return;
     activityRef.current.lastAtMs = performance.now();
@@ -30,10 +26,12 @@ export function useStableRows(currentIds: string[], viewKey: string) {
       const { isTouching, lastAtMs } = activityRef.current;
       if (isTouching || performance.now() - lastAtMs < IDLE_DURATION_MS) return;
       activityRef.current.lastAtMs = performance.now();
-      showCurrentIds();
+      // The next render refills the list from `currentIds`.
+      setShown((previous) => ({ ...previous, ids: [] }));
+      startGuard();
     }, IDLE_CHECK_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isOutdated]);
+  }, [isOutdated, startGuard]);
 
   function recordActivity(isTouching = activityRef.current.isTouching): void {
     activityRef.current = { isTouching, lastAtMs: performance.now() };
