@@ -1,26 +1,12 @@
 import { getLatestMarks, isSighting } from '@bunkbell/core/rollcall/last-seen';
-import { getWinningMarks, type RoutineState } from '@bunkbell/core/rollcall/marks';
+import type { RoutineState } from '@bunkbell/core/rollcall/marks';
 import { rollCallSchema, type RollCall, type RollMark } from '@bunkbell/core/rollcall/schemas';
 import type { MarkedRollCall } from '@bunkbell/core/rollcall/tally';
-import { sortBy } from 'es-toolkit/array';
 import { useMemo, useSyncExternalStore } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { useCampStore } from '../store/camp-store';
-import type { CampState } from '../sync/camp-state';
+import { selectRollCall, selectRollCalls } from '../store/roll-call-selectors';
 import { createFactFields, recordFacts } from './sync';
-
-const markedRollCallCache = new WeakMap<RollCall, { marks: unknown; markedRollCall: MarkedRollCall }>();
-
-/** The result keeps its identity until the roll call or its marks change. */
-function attachMarks(camp: CampState, rollCall: RollCall): MarkedRollCall {
-  const marks = camp.marksByRollCallId.get(rollCall.id);
-  const cached = markedRollCallCache.get(rollCall);
-  if (cached && cached.marks === marks) return cached.markedRollCall;
-  const markedRollCall = { ...rollCall, marksByChildId: getWinningMarks(marks ?? []) };
-  markedRollCallCache.set(rollCall, { marks, markedRollCall });
-  return markedRollCall;
-}
 
 function skipSubscription(): () => void {
   return () => undefined;
@@ -28,23 +14,13 @@ function skipSubscription(): () => void {
 
 /** A session's routine roll calls, oldest first. A screen that is out of view does not follow each new mark. */
 export function useRollCalls(sessionId: string): readonly MarkedRollCall[] {
-  const selectRollCalls = useShallow((camp: CampState) =>
-    camp.facts.rollCalls
-      .filter((rollCall) => rollCall.sessionId === sessionId && rollCall.kind === 'routine')
-      .map((rollCall) => attachMarks(camp, rollCall)),
-  );
   const subscribe = useIsScreenFocused() ? useCampStore.subscribe : skipSubscription;
   const rollCalls = useSyncExternalStore(subscribe, () => selectRollCalls(useCampStore.getState()));
-  return useMemo(() => sortBy(rollCalls, ['startedAt', 'id']), [rollCalls]);
-}
-
-function findRollCall(camp: CampState, rollCallId: string): MarkedRollCall | undefined {
-  const rollCall = camp.facts.rollCalls.find(({ id, kind }) => id === rollCallId && kind === 'routine');
-  return rollCall && attachMarks(camp, rollCall);
+  return useMemo(() => rollCalls.filter((rollCall) => rollCall.sessionId === sessionId), [rollCalls, sessionId]);
 }
 
 export function useRollCall(rollCallId: string): MarkedRollCall | undefined {
-  return useCampStore((camp) => findRollCall(camp, rollCallId));
+  return useCampStore((camp) => selectRollCall(camp, rollCallId));
 }
 
 /** Each child's latest routine mark that `matches`, by child id. Emergency marks do not recompute it. */
@@ -94,7 +70,7 @@ export function markChild(
   childId: string,
   state: RoutineState,
 ): Promise<void> {
-  const savedRollCall = findRollCall(useCampStore.getState(), rollCall.id);
+  const savedRollCall = selectRollCall(useCampStore.getState(), rollCall.id);
   const rollCalls = savedRollCall ? [] : [buildRollCall(rollCall)];
   const fields = createFactFields(savedRollCall?.marksByChildId.get(childId)?.at);
   return recordFacts({

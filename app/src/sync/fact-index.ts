@@ -25,6 +25,12 @@ function getPartitionKey({ kind, fact }: FactEntry): string {
   return kind === 'rollMarks' ? (fact as RollMark).rollCallId : kind;
 }
 
+function overlayUnsentFacts(serverFactsById: Map<string, IndexedFact>, entries: OutboxEntry[]): IndexedFact[] {
+  const unsentFactsById = new Map(entries.map(({ fact }) => [fact.id, { ...fact, synced: false }]));
+  const serverFacts = [...serverFactsById.values()].filter(({ id }) => !unsentFactsById.has(id));
+  return serverFacts.concat([...unsentFactsById.values()]);
+}
+
 /** Holds facts in partitions, so that a change rebuilds one short list and not the whole session's history. */
 export class FactIndex {
   private readonly partitions = new Map<string, Partition>();
@@ -74,13 +80,12 @@ export class FactIndex {
     let marksByRollCallId: Map<string, readonly IndexedFact[]> | undefined;
 
     for (const { key, kind, factsById } of this.changedPartitions) {
-      const visibleFacts = new Map(factsById);
-      for (const { fact } of unsentEntriesByKey[key] ?? []) visibleFacts.set(fact.id, { ...fact, synced: false });
+      const visibleFacts = overlayUnsentFacts(factsById, unsentEntriesByKey[key] ?? []);
       if (kind === 'rollMarks') {
         marksByRollCallId ??= new Map(previousLists.marksByRollCallId);
-        marksByRollCallId.set(key, [...visibleFacts.values()]);
+        marksByRollCallId.set(key, visibleFacts);
       } else {
-        facts = { ...facts, [kind]: [...visibleFacts.values()] };
+        facts = { ...facts, [kind]: visibleFacts };
       }
     }
     this.changedPartitions.clear();

@@ -14,6 +14,8 @@ import { createSyncEngine } from './sync-engine';
 import { startSyncScheduler } from './sync-scheduler';
 import { createSyncTransport } from './sync-transport';
 
+// One frame, so that a tap is drawn before its upload starts.
+const UPLOAD_DELAY_MS = 20;
 // Lets the first screen draw before the older marks are read.
 const HISTORY_LOAD_DELAY_MS = 1000;
 
@@ -45,8 +47,8 @@ function connectCamp(camp: LocalCamp, token: string, signal: AbortSignal): SyncA
       const entries = listFactEntries(factSet);
       await camp.enqueueFacts(entries);
       // Other kinds can change the roster or further facts on the server, so they are followed by a pull.
-      if (entries.every(({ kind }) => kind === 'rollMarks')) engine.uploadOutbox().catch(syncNow);
-      else void syncNow();
+      const hasOnlyMarks = entries.every(({ kind }) => kind === 'rollMarks');
+      setTimeout(() => void (hasOnlyMarks ? engine.uploadOutbox().catch(syncNow) : syncNow()), UPLOAD_DELAY_MS);
     },
     async retryRecords(entries) {
       await camp.updateOutbox({ replaced: entries.map((entry) => ({ ...entry, refusal: null })) });

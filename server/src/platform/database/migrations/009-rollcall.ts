@@ -46,8 +46,9 @@ create table roll_marks (
   device_id text not null default '',
   xid xid8 not null default pg_current_xact_id()
 );
+-- Both hold both columns, so that a mark's competitors are an exact lookup whichever one the planner picks.
 create index on roll_marks (roll_call_id, child_id);
-create index on roll_marks (child_id);
+create index on roll_marks (child_id, roll_call_id);
 create index on roll_marks (session_id, xid);
 
 create table mark_withdrawals (
