@@ -12,9 +12,17 @@ export interface MarkRow extends RollMark {
   isWithdrawn: boolean;
 }
 
-// `offset 0` keeps each lateral subquery an index lookup, also when the plan was cached while the table was small.
+// The plan may be cached while the tables are small. `materialized` and `offset 0` keep it efficient as they grow.
 const INSERT_MARKS = /* sql */ `
-  with checked as (
+  with incoming as materialized (
+    select * from json_to_recordset($1)
+      as record (id uuid, "rollCallId" uuid, "childId" uuid, state mark_state, at timestamptz, "deviceId" text)
+  ),
+  roll_call as materialized (
+    select id, session_id, kind, emergency_id from roll_calls
+    where id = any (array(select distinct "rollCallId" from incoming)) and org_id = $2
+  ),
+  checked as (
     select incoming.*, roll_call.session_id, roll_call.emergency_id,
       case
         when roll_call.kind is null then 'unknown_roll_call'
@@ -24,9 +32,7 @@ const INSERT_MARKS = /* sql */ `
           where child_id = "childId" and status in ('accepted', 'checkedIn', 'checkedOut')
         )) then 'unknown_child'
       end as refusal
-    from json_to_recordset($1) as incoming
-      (id uuid, "rollCallId" uuid, "childId" uuid, state mark_state, at timestamptz, "deviceId" text)
-    left join lateral (select * from roll_calls where id = "rollCallId" and org_id = $2 offset 0) as roll_call on true
+    from incoming left join roll_call on roll_call.id = "rollCallId"
   ),
   inserted as (
     insert into roll_marks (id, session_id, roll_call_id, child_id, state, at, by_user_id, device_id)
