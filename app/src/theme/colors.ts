@@ -15,7 +15,7 @@ const light = {
   info: '#1B5C96',
   infoTint: '#DFEDFA',
   progress: '#1F4E92',
-  tabBar: 'rgba(255, 255, 255, 0.97)',
+  tabBar: '#FFFFFF',
   toast: '#0E1B2E',
   backdrop: 'rgba(9, 17, 31, 0.6)',
 
@@ -53,7 +53,7 @@ const dark: Colors = {
   info: '#8EC5F5',
   infoTint: '#12304C',
   progress: '#9CC3F7',
-  tabBar: 'rgba(24, 38, 64, 0.97)',
+  tabBar: '#182640',
   toast: '#2B4062',
   backdrop: 'rgba(0, 0, 0, 0.7)',
 };
