@@ -1,8 +1,7 @@
 import { addServerEventListener } from '@bunkbell/app/src/api/socket';
 import { realAlertPorts, type AlertPorts, type LocalNotification } from '@bunkbell/app/src/device/alert-ports';
-import { randomUUID } from 'expo-crypto';
 
-const LOCAL_PUSH_TOKEN = `local:${randomUUID()}`;
+const LOCAL_PUSH_TOKEN = `local:${Date.now()}`;
 
 // Only the dev server sends `push.local`, so the app's event types do not include it.
 const addLocalPushListener = addServerEventListener as unknown as (

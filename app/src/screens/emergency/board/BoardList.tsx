@@ -18,6 +18,7 @@ import { useStrings } from '../../../i18n/useStrings';
 import { useBoard, type LocalEmergency } from '../../../services/emergency';
 import { useLastSeen, useLatestMarks } from '../../../services/rollcall';
 import { useNow } from '../../../services/sync';
+import { useIsWide } from '../../../theme/theme';
 import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
 import { BoardRow } from './BoardRow';
@@ -57,6 +58,7 @@ const BoardListContent = memo(function BoardListContent({
   const lastSeenByChildId = useLastSeen(emergency.sessionId);
   const latestMarksByChildId = useLatestMarks(emergency.sessionId);
   const now = useNow();
+  const isWide = useIsWide();
   const [searchInput, setSearchInput] = useState<string | null>(null);
   const isSearching = searchInput !== null;
   const searchText = searchInput?.trim() ?? '';
@@ -64,7 +66,7 @@ const BoardListContent = memo(function BoardListContent({
     ({ startAt, endAt }) => startAt <= (emergency.endedAt ?? now) && endAt > emergency.startedAt,
   );
   const { filterProps, listedChildren, expectedChildren } = useBoardFilter(board, roster, currentOutings, searchText);
-  const { rowIds, touchHandlers, guardStyle } = useStableRows(
+  const { rowIds, touchHandlers, guardStyle, startGuard } = useStableRows(
     listedChildren.map(({ id }) => id),
     `${filterProps.value}:${searchText}`,
   );
@@ -118,7 +120,12 @@ const BoardListContent = memo(function BoardListContent({
             onToggleSearch={() => setSearchInput(isSearching ? null : '')}
           />
         }
-        banner={<BoardStatus emergency={emergency} roster={roster} />}
+        banner={
+          // A notice that appears or goes moves the rows below it.
+          <Column gap={isWide ? 'md' : 'none'} onLayout={startGuard}>
+            <BoardStatus emergency={emergency} roster={roster} />
+          </Column>
+        }
         footer={<BoardFooter emergency={emergency} roster={roster} board={board} />}
         items={rowIds}
         getKey={(childId) => childId}

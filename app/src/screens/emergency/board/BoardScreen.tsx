@@ -16,7 +16,8 @@ export default function BoardScreen() {
   const isCaughtUp = useCampStore((camp) => camp.isCaughtUp);
   const syncError = useCampStore((camp) => camp.error);
 
-  if (emergency && roster) return <BoardList key={emergency.id} emergency={emergency} roster={roster} />;
+  // Keyed by the URL's id, so that rows and the scan sheet stay as they are when this roll call joins another.
+  if (emergency && roster) return <BoardList key={emergencyId} emergency={emergency} roster={roster} />;
   if (!isCaughtUp)
     return (
       <PendingScreen

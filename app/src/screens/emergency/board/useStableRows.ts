@@ -43,5 +43,5 @@ export function useStableRows(currentIds: string[], viewKey: string) {
     onPointerDown: () => recordActivity(),
     onPointerMove: () => recordActivity(),
   };
-  return { rowIds, touchHandlers, guardStyle };
+  return { rowIds, touchHandlers, guardStyle, startGuard };
 }
