@@ -11,9 +11,8 @@ import { findMenuEntry, useMenus, useSide, type MenuItem } from './screen-regist
 
 function openMenuItem({ name, tab }: MenuItem): void {
   if (tab) return openScreen(name);
-  navigationRef.dispatch((state) =>
-    CommonActions.reset({ index: 1, routes: [...state.routes.slice(0, 1), { name }] } as NavigationState),
-  );
+  const tabsRoutes = navigationRef.getRootState()?.routes.slice(0, 1) ?? [];
+  navigationRef.dispatch(CommonActions.reset({ index: 1, routes: [...tabsRoutes, { name }] } as NavigationState));
 }
 
 /** The names of the open screens, from the bottom of the stack, with the current tab in place of the tab navigator. */
