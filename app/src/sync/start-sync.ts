@@ -73,6 +73,7 @@ export async function startSync({ token, profile }: SignIn, signal: AbortSignal)
   if (owner.roles.includes('coordinator')) startAbsenceToasts(owner.userId, signal);
   await delay(HISTORY_LOAD_DELAY_MS);
   await camp.loadOlderMarks();
+  await database.truncateLog();
 }
 
 export async function clearDownloads(): Promise<void> {

@@ -13,7 +13,7 @@ import { listFactEntries } from './fact-index';
 import type { LocalCamp } from './local-camp';
 import { selectUploadBatch } from './upload-batch';
 
-export interface SyncPorts {
+interface SyncPorts {
   callApi<R extends Route>(route: R, input: RouteInput<R>): Promise<RouteOutput<R>>;
   /** The device's own clock, which may be wrong. */
   getDeviceTimeMs(): number;
