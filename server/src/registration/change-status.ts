@@ -7,6 +7,7 @@ import {
 } from '@bunkbell/core/registration/status';
 import { sql } from 'kysely';
 import { addCharges, creditCharges } from '../billing/charges';
+import { assertNoActiveEmergency } from '../emergency/guards';
 import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { RuleError } from '../platform/errors';
@@ -65,6 +66,7 @@ export function changeStatus(
     const rows = lockedRows.filter((row) => row.previousStatus !== status);
     for (const row of rows) assertMoveAllowed(move, row);
     if (rows.length === 0) return rows;
+    if (move === 'cancel') await assertNotOnBoard(context, rows);
 
     const changedIds = rows.map((row) => row.id);
     await context.db.updateTable('registrations').set({ status }).where('id', 'in', changedIds).execute();
@@ -86,6 +88,13 @@ function assertMoveAllowed(move: StatusMove, row: ChangedRegistration): void {
   if (move === 'accept' && row.sessionStatus === 'closed') {
     throw new RuleError('session_closed', `${row.sessionName} is closed.`);
   }
+}
+
+/** An accepted child is on the emergency board, as counted or as expected. A cancelled one could not be marked safe. */
+function assertNotOnBoard(context: Context, rows: ChangedRegistration[]): Promise<void> {
+  const sessionIds = rows.filter((row) => row.previousStatus === 'accepted').map((row) => row.sessionId);
+  const message = 'The camp is taking a roll call of this session. Try again once it has finished.';
+  return assertNoActiveEmergency(context, sessionIds, message);
 }
 
 async function admitFromWaitlist(context: Context, acceptedRows: ChangedRegistration[]): Promise<void> {

@@ -3,6 +3,7 @@ import type { sessionsRoutes } from '@bunkbell/core/sessions/routes';
 import { DEFAULT_CONSENTS, sessionFormSchema, type Session } from '@bunkbell/core/sessions/schemas';
 import type { SessionStatus } from '@bunkbell/core/sessions/status';
 import { randomUUID } from 'node:crypto';
+import { assertNoActiveEmergency } from '../emergency/guards';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
@@ -60,6 +61,7 @@ async function assertStatusAllowed(context: Context, session: Session, status: S
     );
   }
   if (status !== 'closed') return;
+  await assertNoActiveEmergency(context, [session.id], 'End the emergency before closing the session.');
   const { checkedInCount } = await context.db
     .selectFrom('registrations')
     .select((builder) => builder.fn.countAll<number>().as('checkedInCount'))
@@ -106,6 +108,7 @@ export function deleteSession(outerContext: ActorContext, { id }: { id: string }
   return runInTransaction(outerContext, async (context) => {
     const session = await lockSession(context, id);
     if (session.status !== 'draft') throw new RuleError('session_not_draft', 'Only a draft session can be deleted.');
+    await assertNoActiveEmergency(context, [id], 'End the emergency before deleting the session.');
     await context.db.deleteFrom('sessions').where('id', '=', id).execute();
     await recordAudit(context, { action: 'session.deleted', subjectId: id });
     return {};
