@@ -6,7 +6,7 @@ import type { FileDownload, HandlerInput } from '../platform/area';
 import type { ActorContext, Context } from '../platform/context';
 import { createPdfHeading, createPdfTable, PDF_COLORS } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
-import { getSession } from '../sessions/read-sessions';
+import { getReadableSession } from './read-emergencies';
 
 const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
@@ -63,7 +63,7 @@ export async function getMusterSheet(
   context: ActorContext,
   { id, arrangeBy }: HandlerInput<typeof emergencyRoutes.getMusterSheet>,
 ): Promise<FileDownload> {
-  const [session, children] = await Promise.all([getSession(context, { id }), listMusterChildren(context, id)]);
+  const [session, children] = await Promise.all([getReadableSession(context, id), listMusterChildren(context, id)]);
   const { idField, unallocatedTitle, getTitle } = ARRANGEMENTS[arrangeBy];
   const { checkedIn = [], accepted = [] } = groupBy(children, (child) => child.status);
   const sortedChildren = checkedIn.sort((first, second) => compareNames(getTitle(first), getTitle(second)));

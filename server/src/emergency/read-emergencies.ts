@@ -4,11 +4,13 @@ import { emergencySchema, findBoardEmergency, isOngoing, type Emergency } from '
 import type { BoardSummary } from '@bunkbell/core/emergency/report';
 import type { emergencyRoutes } from '@bunkbell/core/emergency/routes';
 import { emergencyActionSchema, markWithdrawalSchema } from '@bunkbell/core/emergency/actions';
+import type { Session } from '@bunkbell/core/sessions/schemas';
 import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
 import { getNow, type ActorContext, type Context } from '../platform/context';
 import { fetchPage } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
+import { selectSessions } from '../sessions/read-sessions';
 
 export const EMERGENCY_COLUMNS = emergencySchema.keyof().options;
 
@@ -18,6 +20,19 @@ export function hasRecentEmergency(context: Context) {
     select from emergencies where session_id = sessions.id
       and (emergencies.status in ('active', 'pending') or ended_at + interval '1 hour' > ${getNow(context)})
   )`;
+}
+
+/** SQL condition on `sessions`. A closed session's children and facts are for coordinators only. */
+export function isSessionReadable(context: ActorContext) {
+  if (context.actor.roles.includes('coordinator')) return sql<boolean>`true`;
+  return sql<boolean>`(sessions.status <> 'closed' or ${hasRecentEmergency(context)})`;
+}
+
+export function getReadableSession(context: ActorContext, id: string): Promise<Session> {
+  return selectSessions(context)
+    .where('id', '=', id)
+    .where(isSessionReadable(context))
+    .executeTakeFirstOrThrow(() => new ForbiddenError());
 }
 
 export function selectEmergencies(context: Context) {
@@ -93,6 +108,7 @@ export function listEmergencies(
   let query = selectEmergencies(context)
     .select(sql<string>`(select name from sessions where sessions.id = session_id)`.as('sessionName'))
     .where('orgId', '=', context.actor.orgId)
+    .where('sessionId', 'in', context.db.selectFrom('sessions').select('id').where(isSessionReadable(context)))
     .where('status', 'in', ['active', 'ended', 'filed']);
   if (sessionId) query = query.where('sessionId', '=', sessionId);
   return fetchPage(query.orderBy('startedAt', 'desc').orderBy('id'), page);

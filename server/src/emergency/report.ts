@@ -11,9 +11,8 @@ import type { FileDownload } from '../platform/area';
 import type { ActorContext, Context } from '../platform/context';
 import { createPdfFigures, createPdfHeading, createPdfTable } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
-import { getSession } from '../sessions/read-sessions';
 import { getEmergencyName } from './describe-emergency';
-import { loadBoard, selectEmergencyActions } from './read-emergencies';
+import { getReadableSession, loadBoard, selectEmergencyActions } from './read-emergencies';
 import { buildTimeline } from './timeline';
 
 function listChildren(context: Context, sessionId: string, childIds: string[]) {
@@ -32,7 +31,7 @@ function listChildren(context: Context, sessionId: string, childIds: string[]) {
     .execute();
 }
 
-export async function getEmergencyReport(context: Context, { id }: { id: string }): Promise<EmergencyReport> {
+export async function getEmergencyReport(context: ActorContext, { id }: { id: string }): Promise<EmergencyReport> {
   const loadedBoard = await loadBoard(context, id);
   const { summary, board, emergencies, marks, withdrawals } = loadedBoard;
   const userIds = new Set([
@@ -40,7 +39,7 @@ export async function getEmergencyReport(context: Context, { id }: { id: string 
     ...[...marks, ...withdrawals].map(({ byUserId }) => byUserId),
   ]);
   const [session, actions, users, children] = await Promise.all([
-    getSession(context, { id: summary.sessionId }),
+    getReadableSession(context, summary.sessionId),
     selectEmergencyActions(context).where('emergencyId', '=', summary.id).execute(),
     context.db
       .selectFrom('users')

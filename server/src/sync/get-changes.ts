@@ -2,7 +2,7 @@ import { hasAnyRole, STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { createEmptyFactSet, FACT_KIND_NAMES, FACT_KINDS, type FactKindName } from '@bunkbell/core/sync/facts';
 import type { syncRoutes } from '@bunkbell/core/sync/routes';
 import { sql, type SqlBool } from 'kysely';
-import { hasRecentEmergency } from '../emergency/read-emergencies';
+import { isSessionReadable } from '../emergency/read-emergencies';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
@@ -36,8 +36,6 @@ function getSyncState(context: ActorContext, sessionId: string, kindNames: FactK
   return context.db
     .selectFrom('sessions')
     .select([
-      'status',
-      hasRecentEmergency(context).as('hasRecentEmergency'),
       // Read before the facts and the roster: whatever commits in between is sent again by the next pull.
       sql<string>`pg_snapshot_xmin(pg_current_snapshot())`.as('nextXid'),
       sql<number>`(
@@ -47,6 +45,7 @@ function getSyncState(context: ActorContext, sessionId: string, kindNames: FactK
       sql<boolean[]>`array[${sql.join(changeFlags)}]`.as('changeFlags'),
     ])
     .where('id', '=', sessionId)
+    .where(isSessionReadable(context))
     .executeTakeFirstOrThrow(() => new ForbiddenError());
 }
 
@@ -57,8 +56,6 @@ export async function getChanges(context: ActorContext, input: HandlerInput<type
   const kindNames = FACT_KIND_NAMES.filter((name) => hasAnyRole(roles, FACT_KINDS[name].access));
   const claimedCursor = parseCursor(input.cursor, roleKey);
   const state = await getSyncState(context, sessionId, kindNames, claimedCursor?.xid);
-  if (state.status === 'closed' && !state.hasRecentEmergency && !roles.includes('coordinator'))
-    throw new ForbiddenError();
 
   // A cursor ahead of the database was issued before a restore from backup.
   const cursor = claimedCursor && BigInt(claimedCursor.xid) <= BigInt(state.nextXid) ? claimedCursor : undefined;
