@@ -1,5 +1,6 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { operationsRoutes } from '@bunkbell/core/operations/routes';
+import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import { sessionsRoutes } from '@bunkbell/core/sessions/routes';
 import { buildFamilyConditions } from '@bunkbell/server/operations/export-tables';
 import { camelCase, difference, mapValues } from 'es-toolkit';
@@ -87,6 +88,24 @@ describe('exports', () => {
     const files = await readArchive(camp.admin, exportOrganisation);
 
     expect(JSON.stringify(files)).not.toMatch(/Asthma|must_see_medic|password_hash|Foreign/);
+  });
+
+  test('the organisation’s export leaves out a family’s reason for cancelling', async () => {
+    const { registrationId: id } = await camp.addChild({ session: await camp.addSession(), status: 'accepted' });
+    await camp.parent.call(registrationRoutes.cancelRegistration, { id, reason: 'Chickenpox' });
+
+    expect(JSON.stringify(await readArchive(camp.admin, exportOrganisation))).not.toContain('Chickenpox');
+  });
+
+  test('a parent’s export leaves out an admin’s note on a stuck payment', async () => {
+    const { registrationId } = await camp.addChild({ session: await camp.addSession() });
+    const payment = { orgId: camp.orgId, registrationId, amountMinor: 100, status: 'failed' };
+    await server.db
+      .insertInto('payments')
+      .values({ ...payment, resolutionNote: 'Flagged as fraud' })
+      .execute();
+
+    expect((await readArchive(camp.parent, exportFamily))['payments.csv']).not.toContain('fraud');
   });
 
   test('a parent’s export holds their child’s medical record', async () => {

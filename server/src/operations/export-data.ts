@@ -9,14 +9,20 @@ import {
   buildFamilyConditions,
   buildOrganisationConditions,
   INTERNAL_COLUMNS,
-  STAFF_ONLY_COLUMNS,
+  WITHHELD_FROM_ADMINS,
+  WITHHELD_FROM_PARENTS,
   type ExportConditions,
+  type WithheldColumns,
 } from './export-tables';
 
 const buildArchive = createThreadTask<ArchiveTask, Uint8Array>(import.meta.url, 'build-archive');
 
 /** Reads all tables from one snapshot. Each arrives as JSON text, which only the worker thread parses. */
-function readTables(outerContext: ActorContext, conditions: ExportConditions): Promise<ArchiveTask['tables']> {
+function readTables(
+  outerContext: ActorContext,
+  conditions: ExportConditions,
+  withheldColumns: WithheldColumns,
+): Promise<ArchiveTask['tables']> {
   return runInTransaction(outerContext, async ({ db }) => {
     await sql`set transaction isolation level repeatable read`.execute(db);
     const tables = [];
@@ -25,7 +31,7 @@ function readTables(outerContext: ActorContext, conditions: ExportConditions): P
         select json_agg(exported)::text as rows_json from ${sql.table(tableName)} as exported where ${condition}`.execute(
         db,
       );
-      const omittedColumns = [...INTERNAL_COLUMNS, ...(STAFF_ONLY_COLUMNS[tableName] ?? [])];
+      const omittedColumns = [...INTERNAL_COLUMNS, ...(withheldColumns[tableName] ?? [])];
       if (rows[0]?.rowsJson)
         tables.push({ omittedColumns, fileName: `${kebabCase(tableName)}.csv`, rowsJson: rows[0].rowsJson });
     }
@@ -42,7 +48,7 @@ async function createArchiveDownload(context: ActorContext, task: ArchiveTask): 
 }
 
 export async function exportOrganisation(context: ActorContext): Promise<FileDownload> {
-  const tables = await readTables(context, buildOrganisationConditions(context.actor.orgId));
+  const tables = await readTables(context, buildOrganisationConditions(context.actor.orgId), WITHHELD_FROM_ADMINS);
   await recordAudit(context, { action: 'organisation.exported' });
   return createArchiveDownload(context, { tables, files: [] });
 }
@@ -54,7 +60,7 @@ export async function exportFamily(context: ActorContext): Promise<FileDownload>
     .select(['guardians.childId as id', 'jpeg'])
     .where('userId', '=', context.actor.userId)
     .execute();
-  const tables = await readTables(context, buildFamilyConditions(children.map(({ id }) => id)));
+  const tables = await readTables(context, buildFamilyConditions(children.map(({ id }) => id)), WITHHELD_FROM_PARENTS);
   const files = children.flatMap(({ id, jpeg }) => (jpeg ? [{ fileName: `photos/${id}.jpg`, bytes: jpeg }] : []));
   await recordAudit(
     context,

@@ -15,10 +15,20 @@ export const INTERNAL_COLUMNS = [
   'revision',
 ];
 
-/** Columns that only staff may see. A check-out's reason can refer to a release restriction. */
-export const STAFF_ONLY_COLUMNS: Record<string, string[]> = {
+/** The columns of each table that an export's reader may not see. */
+export type WithheldColumns = Record<string, string[]>;
+
+/** A status change's note can name an illness that a family gave as its reason for cancelling. */
+export const WITHHELD_FROM_ADMINS: WithheldColumns = {
+  registrations: ['must_see_medic'],
+  statusChanges: ['note'],
+};
+
+/** A check-out's reason can refer to a release restriction. */
+export const WITHHELD_FROM_PARENTS: WithheldColumns = {
   registrations: ['must_see_medic'],
   collections: ['reason'],
+  payments: ['resolution_note'],
 };
 
 /** Leaves out medical tables, and the check-out records and release restrictions that only staff may see. */
