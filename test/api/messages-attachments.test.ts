@@ -28,6 +28,7 @@ function sendToFamily(attachment) {
   });
 }
 
+const createPhoto = () => sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } });
 const getDownloadStatus = async (user, { id }) => (await user.request(downloadAttachment, { id })).status;
 
 test('an attachment is forbidden to a parent outside the audience', async () => {
@@ -74,14 +75,39 @@ test.each([
 });
 
 test('a photo gets a square JPEG thumbnail', async () => {
-  const photoBytes = await sharp({ create: { width: 900, height: 600, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
+  const photoBytes = await createPhoto().png().toBuffer();
   const { id } = await uploadFile('lake.png', photoBytes);
 
   const { bytes } = await camp.coordinator.request(downloadAttachment, { id, rendition: 'thumbnail' });
 
   expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 480, height: 480 });
+});
+
+test.each(['jpeg', 'png', 'webp'])('a %s photo is downloaded upright and without its location', async (format) => {
+  const photoBytes = await createPhoto()
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '54/1 27/1 0/1' } })
+    .toFormat(format)
+    .toBuffer();
+  const attachment = await uploadFile(`lake.${format}`, photoBytes);
+  await sendToFamily(attachment);
+
+  const { bytes } = await camp.parent.request(downloadAttachment, { id: attachment.id });
+
+  const metadata = await sharp(bytes).metadata();
+  expect(metadata.exif).toBeUndefined();
+  expect(metadata).toMatchObject({ format, width: 600, height: 900 });
+});
+
+test('a photo without metadata is downloaded unchanged', async () => {
+  const photoBytes = await createPhoto().jpeg({ quality: 50 }).toBuffer();
+  const { id } = await uploadFile('lake.jpg', photoBytes);
+
+  expect((await camp.coordinator.request(downloadAttachment, { id })).bytes).toEqual(photoBytes);
+});
+
+test('a HEIC photo is refused, because its location cannot be removed', async () => {
+  await expect(uploadFile('lake.heic', '\0\0\0\x18ftypheic\0\0\0\0mif1heic')).rejects.toThrow('Choose a JPEG');
 });
 
 test('a file over the limit is refused with the limit', async () => {

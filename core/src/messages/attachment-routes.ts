@@ -18,7 +18,7 @@ export const attachmentRoutes = {
   downloadAttachment: {
     method: 'GET',
     path: '/attachments/:id',
-    summary: 'An attachment as it was uploaded, or a JPEG rendition of a photo',
+    summary: 'An attachment, or a JPEG rendition of a photo. A photo has no metadata',
     access: ['parent', 'coordinator'],
     input: z.object({ id: idSchema, rendition: z.enum(['original', 'large', 'thumbnail']).default('original') }),
     references: { id: 'attachment' },

@@ -7,12 +7,13 @@ import { randomUUID } from 'node:crypto';
 import type { FileDownload, HandlerInput } from '../platform/area';
 import { getNow, type ActorContext, type Context } from '../platform/context';
 import { BadInputError, ForbiddenError } from '../platform/errors';
-import { resizePhoto } from '../platform/images';
+import { resizePhoto, stripPhotoMetadata } from '../platform/images';
 
 const UNUSED_ATTACHMENT_LIFETIME_DAYS = 30;
 const LARGE_PIXELS = 2048;
 const THUMBNAIL_PIXELS = 480;
-const PHOTO_CONTENT_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif', 'image/avif'];
+// HEIC cannot be decoded here. It is listed so that it is refused, and not passed on with its location.
+const PHOTO_CONTENT_TYPE = /^image\/(jpeg|png|webp|gif|avif|heic|heif)$/;
 
 // Taken from the bytes, never the name. HTML has no signature, and XML may be SVG, so neither gets a renderable type.
 async function detectContentType(bytes: Buffer): Promise<string> {
@@ -22,7 +23,8 @@ async function detectContentType(bytes: Buffer): Promise<string> {
 
 async function createRenditions(bytes: Buffer) {
   const large = await resizePhoto(bytes, LARGE_PIXELS, 'inside');
-  return { large, thumbnail: await resizePhoto(large, THUMBNAIL_PIXELS, 'cover') };
+  const thumbnail = await resizePhoto(large, THUMBNAIL_PIXELS, 'cover');
+  return { original: await stripPhotoMetadata(bytes), large, thumbnail };
 }
 
 export async function uploadAttachment(
@@ -32,11 +34,11 @@ export async function uploadAttachment(
   if (bytes.length === 0) throw new BadInputError('That file is empty.', 'file');
   const { orgId } = context.actor;
   const contentType = await detectContentType(bytes);
-  const renditions = PHOTO_CONTENT_TYPES.includes(contentType) ? await createRenditions(bytes) : {};
+  const renditions = PHOTO_CONTENT_TYPE.test(contentType) ? await createRenditions(bytes) : { original: bytes };
   const expiresAt = addDays(context.clock.now(), UNUSED_ATTACHMENT_LIFETIME_DAYS).toISOString();
   await context.db
     .insertInto('attachments')
-    .values({ id, orgId, fileName, contentType, original: bytes, ...renditions, expiresAt })
+    .values({ id, orgId, fileName, contentType, ...renditions, expiresAt })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return context.db
