@@ -195,6 +195,21 @@ describe('moving to another session', () => {
     expect((await camp.parent.call(getPayment, { id: payment.id })).sessionName).toBe('Summer Week');
   });
 
+  test('a capture that is learned of after the move posts to the new registration', async () => {
+    const payment = await camp.createHeldPayment(10_000);
+    await camp.admin.call(billingRoutes.resolvePayment, {
+      id: payment.id,
+      outcome: 'failed',
+      resolutionNote: 'No record',
+    });
+    const { body: registration } = await requestMove();
+
+    server.payments.finishPayment(payment.providerRef, 'captured');
+    await server.runSweep('pollPayments');
+
+    expect(await camp.listLineAmounts(registration.id)).toEqual([42_000, -10_000]);
+  });
+
   test('a repeated move returns the first result', async () => {
     const id = randomUUID();
     const { body: registration } = await requestMove({}, id);

@@ -65,6 +65,17 @@ async function transferPayments(context: ActorContext, source: TransferEnd, targ
   }
 }
 
+/** The provider may yet complete a payment or refund that an admin resolved as failed. */
+async function transferResolvedFailures(context: ActorContext, sourceId: string, targetId: string): Promise<void> {
+  await context.db
+    .updateTable('payments')
+    .set({ registrationId: targetId })
+    .where('registrationId', '=', sourceId)
+    .where('status', '=', 'failed')
+    .where('resolvedById', 'is not', null)
+    .execute();
+}
+
 export function moveRegistration(
   outerContext: ActorContext,
   { id = randomUUID(), registrationId, sessionId, extraIds }: HandlerInput<typeof billingRoutes.moveRegistration>,
@@ -98,6 +109,7 @@ export function moveRegistration(
       pricing: priceRegistration(session, extraIds),
     });
     await transferPayments(context, source, { registrationId: id, sessionName: session.name });
+    await transferResolvedFailures(context, registrationId, id);
     await recordAudit(context, { action: 'registration.moved', subjectId: registrationId, details: { sessionId } });
     return registration;
   });
