@@ -2,12 +2,15 @@ import type { Role } from '@bunkbell/core/accounts/roles';
 import { getZonedDate } from '@bunkbell/core/common/dates';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Kysely } from 'kysely';
-import type { Pool } from 'pg';
+import pg, { type Pool } from 'pg';
 import type { MailGateway } from '../gateways/mail-gateway';
 import type { PaymentProvider } from '../gateways/payment-provider';
 import type { PushGateway } from '../gateways/push-gateway';
 import type { DB } from './database/tables';
 import type { EventBus } from './realtime/event-bus';
+
+export const DEADLOCK_DETECTED = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 export interface Gateways {
   mail: MailGateway;
@@ -56,18 +59,32 @@ export interface ActorContext extends RequestContext {
   scope: AccessScope;
 }
 
-/** Runs `work` in a transaction, or in the caller's if one is open. */
-export async function runInTransaction<C extends Context, Result>(
-  context: C,
-  work: (context: C) => Promise<Result>,
-): Promise<Result> {
-  if (context.db.isTransaction) return work(context);
+async function commitTransaction<C extends Context, Result>(context: C, work: (context: C) => Promise<Result>) {
   const callbacks: (() => void)[] = [];
   const result = await context.db
     .transaction()
     .execute((db) => work({ ...context, db, runAfterCommit: (callback: () => void) => callbacks.push(callback) }));
   for (const callback of callbacks) callback();
   return result;
+}
+
+/**
+ * Runs `work` in a transaction, or in the caller's if one is open. Triggers lock sessions and rooms in no fixed order,
+ * so a deadlock's victim runs again: `work` must leave any effect outside the database to `runAfterCommit`.
+ */
+export async function runInTransaction<C extends Context, Result>(
+  context: C,
+  work: (context: C) => Promise<Result>,
+): Promise<Result> {
+  if (context.db.isTransaction) return work(context);
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await commitTransaction(context, work);
+    } catch (error) {
+      const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
+      if (!isDeadlock || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
 }
 
 export function getNow(context: Context): string {

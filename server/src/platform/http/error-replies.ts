@@ -4,13 +4,13 @@ import type { FastifyError, FastifyInstance } from 'fastify';
 import pg from 'pg';
 import { ZodError } from 'zod';
 import { mergeAreaSection, type Area } from '../area';
+import { DEADLOCK_DETECTED } from '../context';
 import { isConnectionError } from '../database/connection';
 import { BadInputError, ForbiddenError, HttpError, RuleError, TooLargeError } from '../errors';
 
 const MAX_REPORTED_FIELDS = 50;
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
-const DEADLOCK_DETECTED = '40P01';
 
 type ConstraintErrors = NonNullable<Area['constraintErrors']>;
 
