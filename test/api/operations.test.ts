@@ -3,9 +3,11 @@ import { operationsRoutes } from '@bunkbell/core/operations/routes';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import { sessionsRoutes } from '@bunkbell/core/sessions/routes';
 import { buildFamilyConditions } from '@bunkbell/server/operations/export-tables';
+import { queueMails } from '@bunkbell/server/platform/mail/queue-mail';
 import { camelCase, difference, mapValues } from 'es-toolkit';
 import { strFromU8, unzipSync } from 'fflate';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { readMails } from '../support/account-links';
 import { createCamp } from '../support/camp';
 import { useTestServer } from '../support/use-test-server';
 
@@ -15,6 +17,27 @@ let camp;
 
 beforeEach(async () => {
   camp = await createCamp(server);
+});
+
+describe('a job that a worker has locked', () => {
+  async function countMailsAfterSweep(lockedMinuteCount) {
+    await queueMails(server.context, [{ userId: camp.parent.id, content: { subject: 'Kit list', paragraphs: [] } }]);
+    await server.context.pool.query(
+      `update graphile_worker._private_jobs set locked_by = $1, locked_at = now() - make_interval(mins => $2)
+       where locked_by is null`,
+      [camp.orgId, lockedMinuteCount],
+    );
+    await server.runSweep('unlockAbandonedJobs');
+    return (await readMails(server, camp.parent.email)).length;
+  }
+
+  test('runs again once its process has been silent for three minutes', async () => {
+    expect(await countMailsAfterSweep(4)).toBe(1);
+  });
+
+  test('is left alone while it may still be running', async () => {
+    expect(await countMailsAfterSweep(1)).toBe(0);
+  });
 });
 
 describe('the audit log', () => {

@@ -25,7 +25,7 @@ interface Alert {
   isUrgent: boolean;
 }
 
-/** Queues mail, and pushes straight after the commit: the job queue can hold a crashed worker's job for hours. */
+/** Queues mail, and pushes straight after the commit: a queued push could wait behind other jobs. */
 async function sendAlert(context: ActorContext, emergency: Emergency, { roles, title, body, isUrgent }: Alert) {
   const userIds = await listUserIdsWithRoles(context, context.actor.orgId, roles);
   const { name: sessionName, isAnyLockdownActive } = await context.db

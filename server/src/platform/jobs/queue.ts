@@ -30,3 +30,14 @@ export async function enqueueJobs<Payload>(
   if (payloads.length === 0) return;
   await buildEnqueueSql(job, sql`json_array_elements(${JSON.stringify(payloads)})`, priority).execute(context.db);
 }
+
+/**
+ * Frees the jobs of a process that was killed, which graphile-worker would keep locked for four hours.
+ * Every job times out within about a minute, so a worker whose newest lock is three minutes old has stopped.
+ */
+export async function unlockAbandonedJobs(context: Context): Promise<void> {
+  await sql`
+    select graphile_worker.force_unlock_workers(array(
+      select locked_by from graphile_worker.jobs group by locked_by having max(locked_at) < now() - interval '3 minutes'
+    ))`.execute(context.db);
+}
