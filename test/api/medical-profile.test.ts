@@ -89,6 +89,12 @@ test('a guardian’s save without a version cannot drop an allergy that a medic 
   expect(await camp.parent.request(updateMedicalProfile, { ...answers, id })).toMatchObject({ status: 409 });
 });
 
+test('a medic’s save without a version cannot drop an allergy from an edit that no medic has seen', async () => {
+  await camp.saveProfile({ allergies: ['Peanuts', 'Latex'] });
+
+  expect(await camp.medic.request(updateMedicalProfile, { ...answers, id })).toMatchObject({ status: 409 });
+});
+
 test('a repeated save is one change and no conflict', async () => {
   const { updatedAt } = await camp.parent.call(getMedicalProfile, { id });
   await camp.saveProfile({ ...answers, updatedAt });

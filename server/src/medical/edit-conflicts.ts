@@ -40,7 +40,7 @@ export async function assertNoEditConflict(
 
   const changes = await context.db
     .selectFrom('medicalChanges')
-    .select(['byUserId', 'at', 'before'])
+    .select(['byUserId', 'at', 'before', 'isUnseen'])
     .where('childId', '=', stored.childId)
     .orderBy('at')
     .$narrowType<{ before: MedicalAnswers }>()
@@ -50,9 +50,10 @@ export async function assertNoEditConflict(
     const base = changes.find((change) => change.at > baseUpdatedAt)?.before ?? stored;
     const questions = listChangedQuestions(base, stored);
     if (questions.length > 0) throw createConflictError(stored, questions);
-  } else if (context.scope === 'family') {
-    // A guardian who names no version is assumed to know the record as of their own last save.
-    const base = takeRightWhile(changes, (change) => change.byUserId !== context.actor.userId)[0]?.before ?? stored;
+  } else {
+    // Without a version, a guardian is assumed to know their own last save, and a medic all but the unseen edits.
+    const laterChanges = takeRightWhile(changes, (change) => change.byUserId !== context.actor.userId);
+    const base = laterChanges.find((change) => context.scope === 'family' || change.isUnseen)?.before ?? stored;
     const addedAllergies = subtractAllergies(stored.allergies, base.allergies);
     const droppedAllergies = subtractAllergies(addedAllergies, answers.allergies);
     if (droppedAllergies.length > 0) throw createConflictError(stored, ['allergies']);
