@@ -138,6 +138,18 @@ test.each(['running', 'closed'])('a %s session refuses the form with the reason,
   expect(await getChildren()).toEqual([]);
 });
 
+test('a draft session is forbidden', async () => {
+  session = await addOpenSession(camp, { status: 'draft' });
+
+  expect((await requestSubmit()).status).toBe(403);
+});
+
+test('another organisation’s session is forbidden', async () => {
+  session = await addOpenSession(await createCamp(server));
+
+  expect((await requestSubmit()).status).toBe(403);
+});
+
 test('a form that showed a price which has since changed is refused', async () => {
   expect((await requestSubmit({ listPriceMinor: 25_000 })).body.code).toBe('price_changed');
 });

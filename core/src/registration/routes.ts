@@ -24,7 +24,8 @@ export const registrationRoutes = {
     summary: 'Register a child for an open session, or join its waitlist',
     access: ['parent'],
     input: submissionSchema,
-    references: { sessionId: 'session', childId: 'child', extraIds: null },
+    // The handler checks the session as it locks it, which saves a round trip in a rush.
+    references: { sessionId: null, childId: 'child', extraIds: null },
     output: registrationSchema,
   },
   getRegistration: {

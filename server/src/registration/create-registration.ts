@@ -5,9 +5,8 @@ import { sql, type OperationNodeSource } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { addCharges, priceRegistration } from '../billing/charges';
 import { getNow, type ActorContext } from '../platform/context';
-import { queueMails } from '../platform/mail/queue-mail';
+import { buildQueueMailsSql, type OutgoingMail } from '../platform/mail/queue-mail';
 import { publishEvent } from '../platform/realtime/publish';
-import { notifyGuardians } from '../platform/recipients';
 import { WAITLIST_POSITION } from './read-registrations';
 import { composeStatusMail } from './status-mail';
 import type { NewChild } from './write-children';
@@ -23,7 +22,11 @@ interface NewRegistration {
 }
 
 /** One statement for all the rows, because round trips are what limits a rush of registrations. */
-async function insertRegistration(context: ActorContext, fields: Required<NewRegistration>): Promise<Registration> {
+async function insertRegistration(
+  context: ActorContext,
+  fields: Required<NewRegistration>,
+  mails: OutgoingMail[],
+): Promise<Registration> {
   const { id, child, session, status, consents, pricing } = fields;
   const { orgId, userId } = context.actor;
   const createdAt = getNow(context);
@@ -31,12 +34,13 @@ async function insertRegistration(context: ActorContext, fields: Required<NewReg
     insert into status_changes (registration_id, child_id, status, user_id, at)
     values (${id}, ${child.id}, ${status}, ${userId}, ${createdAt})`;
   const otherInserts: OperationNodeSource[] = 'inserts' in child ? [...child.inserts, historyInsert] : [historyInsert];
+  const { mailsCte, jobsQuery } = buildQueueMailsSql(context, mails);
   const { rows } = await sql<Pick<Registration, 'waitlistPosition'>>`
-    with ${sql.join(otherInserts.map((insert, index) => sql`${sql.id(`insert${index}`)} as (${insert})`))}
+    with ${sql.join(otherInserts.map((insert, index) => sql`${sql.id(`insert${index}`)} as (${insert})`))}, ${mailsCte}
     insert into registrations (id, org_id, child_id, session_id, status, consents, pricing, created_at)
     values (${id}, ${orgId}, ${child.id}, ${session.id}, ${status}, ${JSON.stringify(consents)},
       ${JSON.stringify(pricing)}, ${createdAt})
-    returning ${WAITLIST_POSITION}`.execute(context.db);
+    returning ${WAITLIST_POSITION}, (${jobsQuery})`.execute(context.db);
   const waitlistPosition = rows[0]?.waitlistPosition ?? null;
   return {
     id,
@@ -51,21 +55,25 @@ async function insertRegistration(context: ActorContext, fields: Required<NewReg
   };
 }
 
-function notifyFamily(context: ActorContext, { child, session, status }: NewRegistration): Promise<void> {
+async function listGuardianIds(context: ActorContext, child: NewRegistration['child']): Promise<string[]> {
+  if ('inserts' in child) return [child.parentId];
+  const guardians = await context.db.selectFrom('guardians').select('userId').where('childId', '=', child.id).execute();
+  return guardians.map((guardian) => guardian.userId);
+}
+
+function composeMails({ child, session, status }: NewRegistration, userIds: string[]): OutgoingMail[] {
   const childId = child.id;
   const mailSubject = { ...session, sessionName: session.name, childId, firstName: child.firstName };
   const content = composeStatusMail(status === 'accepted' ? 'accept' : status, mailSubject);
-  if (!('inserts' in child)) return notifyGuardians(context, [{ childId, content }]);
-  // A new child has one guardian, which saves the query for them.
-  publishEvent(context, { orgId: context.actor.orgId, userIds: [child.parentId] }, { type: 'data.changed' });
-  return queueMails(context, [{ userId: child.parentId, childId, content }]);
+  return userIds.map((userId) => ({ userId, childId, content }));
 }
 
 /** Inserts a registration with its history entry and charges, and mails the guardians. Call it in a transaction. */
 export async function createRegistration(context: ActorContext, fields: NewRegistration): Promise<Registration> {
   const { id = randomUUID(), pricing = priceRegistration(fields.session) } = fields;
-  const registration = await insertRegistration(context, { ...fields, id, pricing });
+  const userIds = await listGuardianIds(context, fields.child);
+  const registration = await insertRegistration(context, { ...fields, id, pricing }, composeMails(fields, userIds));
   if (fields.status !== 'waitlisted') await addCharges(context, [id], pricing);
-  await notifyFamily(context, fields);
+  publishEvent(context, { orgId: context.actor.orgId, userIds }, { type: 'data.changed' });
   return registration;
 }

@@ -36,8 +36,8 @@ export async function registerLateArrival(outerContext: ActorContext, arrival: L
   const { id, parentId, emergencyContacts } = arrival;
   await assertIsInvitedParent(outerContext, parentId);
   return registerOnce(outerContext, arrival, async (context, session, knownChild) => {
-    if (session.status !== 'open' && session.status !== 'running') {
-      throw new RuleError('session_not_open', `${session.name} is neither open nor running.`);
+    if (session.status === 'closed') {
+      throw new RuleError('session_closed', `${session.name} is closed.`);
     }
     const child = knownChild ?? buildNewChild(context, parentId, { ...arrival.child, emergencyContacts });
     const status = countAvailablePlaces(session) > 0 ? 'accepted' : 'waitlisted';

@@ -14,10 +14,12 @@ export type KnownChild = Pick<Child, 'id' | 'firstName' | 'lastName' | 'dob'>;
 type SaveRegistration = (context: ActorContext, session: Session, knownChild?: KnownChild) => Promise<Registration>;
 
 /** The key-share lock admits other families' registrations, but holds back edits to the session. */
-function lockSessionAndFamily(context: Context, { sessionId, parentId }: FamilyTarget) {
+function lockSessionAndFamily(context: ActorContext, { sessionId, parentId }: FamilyTarget) {
   return selectSessions(context)
     .select(sql<KnownChild[]>`lock_family(${parentId})`.as('familyChildren'))
     .where('id', '=', sessionId)
+    .where('orgId', '=', context.actor.orgId)
+    .where('status', '<>', 'draft')
     .forKeyShare()
     .executeTakeFirstOrThrow(() => new ForbiddenError());
 }
