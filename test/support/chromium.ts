@@ -1,5 +1,22 @@
 import which from 'which';
 
+// The address bar's popups cost a second of CPU per context. The flag replaces Playwright's own, so the features
+// that it disables to stay off the network and to navigate reliably are repeated.
+const DISABLED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'DialMediaRouteProvider',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+  'HttpsUpgrades',
+  'PaintHolding',
+  'DestroyProfileOnBrowserClose',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+];
+
 export function getLaunchOptions(extraArguments = []) {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -10,7 +27,7 @@ export function getLaunchOptions(extraArguments = []) {
   return {
     executablePath,
     env: { ...process.env, LANGUAGE: 'en_GB' },
-    args: ['--disable-gpu', '--disable-quic', ...extraArguments],
+    args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_FEATURES}`, ...extraArguments],
   };
 }
 

@@ -5,7 +5,7 @@ import {
   type RouteInput,
   type RouteOutput,
 } from '@bunkbell/core/common/route';
-import { create as createAxios, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create as createAxios, isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import { attempt } from 'es-toolkit/util';
 import { setServerReachable } from '../store/connection-store';
@@ -62,6 +62,9 @@ async function sendRequest<Body>(
     if (isCancel(error) || !isAxiosError(error)) throw error;
     const apiError = new ApiError(error.response?.status, decodeErrorBody(error.response?.data));
     setServerReachable(!apiError.isUnreachable);
+    // A deleted record is reported as forbidden, so this means that the first attempt succeeded.
+    const isRetriedDelete = route.method === 'DELETE' && Boolean(error.config?.['axios-retry']?.retryCount);
+    if (isRetriedDelete && apiError.code === 'forbidden') return error.response as AxiosResponse<Body>;
     // A late 401 for a previous token must not sign out the current user.
     if (apiError.code === 'signed_out' && token === getToken()) clearSignIn();
     throw apiError;

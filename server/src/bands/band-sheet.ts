@@ -1,5 +1,8 @@
 import type { Organisation } from '@bunkbell/core/accounts/schemas';
 import { chunk } from 'es-toolkit';
+import { correction, generate } from 'lean-qr';
+import { toPngDataURL } from 'lean-qr/extras/node_export';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Content } from 'pdfmake/interfaces';
 import { PDF_COLORS } from '../platform/pdf/content';
 
@@ -25,6 +28,12 @@ type Camp = Pick<Organisation, 'name' | 'contactPhone'>;
 
 function shortenText(text: string | null): string {
   return [...(text ?? '')].slice(0, MAX_TEXT_LENGTH).join('');
+}
+
+// An image, because pdfmake's own QR node draws a rectangle per module, which takes several times as long.
+function renderQrCode(text: string): string {
+  const code = generate(text, { minCorrectionLevel: correction.M });
+  return toPngDataURL(code, { on: [0, 0, 0], off: [255, 255, 255], pad: 0, scale: 4 });
 }
 
 function drawOutline(y: number, color: string): Content {
@@ -54,7 +63,7 @@ function drawBand(band: PrintedBand, y: number, camp: Camp): Content[] {
       columns: [
         { width: TAB_WIDTH - 6, text: shortenText(band.childName), bold: true, fontSize: 7.5 },
         { width: GROUP_WIDTH, text: shortenText(band.groupName), alignment: 'right', ...titleStyle },
-        { width: QR_SIZE, qr: band.qrText, eccLevel: 'M', mode: 'alphanumeric', fit: QR_SIZE },
+        { width: QR_SIZE, image: renderQrCode(band.qrText) },
         { width: 200, stack: campLines },
       ],
     },
@@ -62,14 +71,19 @@ function drawBand(band: PrintedBand, y: number, camp: Camp): Content[] {
 }
 
 /** A4 pages of strips to cut out. */
-export function drawBandSheets(bands: PrintedBand[], camp: Camp): Content[] {
-  return chunk(bands, BANDS_PER_PAGE).flatMap((pageBands, pageIndex): Content[] => [
-    {
-      text: 'Print at actual size and cut along the dashed lines. Tape the plain end over the name, so that it is hidden.',
-      style: 'soft',
-      fontSize: 8,
-      pageBreak: pageIndex > 0 ? 'before' : undefined,
-    },
-    ...pageBands.flatMap((band, index) => drawBand(band, 2 * SHEET_MARGIN + index * BAND_HEIGHT, camp)),
-  ]);
+export async function drawBandSheets(bands: PrintedBand[], camp: Camp): Promise<Content[]> {
+  const content: Content[] = [];
+  for (const pageBands of chunk(bands, BANDS_PER_PAGE)) {
+    content.push(
+      {
+        text: 'Print at actual size and cut along the dashed lines. Tape the plain end over the name, so that it is hidden.',
+        style: 'soft',
+        fontSize: 8,
+        pageBreak: content.length > 0 ? 'before' : undefined,
+      },
+      ...pageBands.flatMap((band, index) => drawBand(band, 2 * SHEET_MARGIN + index * BAND_HEIGHT, camp)),
+    );
+    await yieldToEventLoop();
+  }
+  return content;
 }

@@ -78,6 +78,6 @@ export async function printBands(context: ActorContext, input: PrintInput): Prom
     fileName: 'QR bands.pdf',
     title: 'QR bands',
     barePageMargins: SHEET_MARGIN,
-    content: drawBandSheets(bands, camp),
+    content: await drawBandSheets(bands, camp),
   });
 }
