@@ -1,5 +1,6 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
+import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createEmail, invitePerson, readMails } from '../support/account-links';
 import { createCamp } from '../support/camp';
@@ -127,6 +128,14 @@ describe('changing access', () => {
       'user_has_joined',
     );
   });
+});
+
+test('a repeat of an invite that has since been revoked does not restore it', async () => {
+  const invite = { id: randomUUID(), email: createEmail(), name: 'Ivy Invitee', roles: ['medic'] };
+  const { id } = await camp.admin.call(accountsRoutes.createInvite, invite);
+  await camp.admin.call(removeUser, { id });
+
+  expect(await camp.admin.call(accountsRoutes.createInvite, invite)).toMatchObject({ status: 'removed', roles: [] });
 });
 
 describe('guardians', () => {

@@ -135,11 +135,26 @@ export async function sendPendingInvites(
   return sendInvites(context, { id, userIds: users.map((user) => user.id) });
 }
 
+/** The user whom an earlier copy of this request invited. */
+function findInvitedUser(context: ActorContext, requestId: string, email: string) {
+  return context.db
+    .selectFrom('users')
+    .innerJoin('accountLinks', 'accountLinks.userId', 'users.id')
+    .select('users.id')
+    .where('orgId', '=', context.actor.orgId)
+    .where('email', '=', email)
+    .where('requestId', '=', requestId)
+    .executeTakeFirst();
+}
+
 export function createInvite(
   outerContext: ActorContext,
   { roles, ...invitee }: HandlerInput<typeof accountsRoutes.createInvite>,
 ): Promise<Person> {
   return runInTransaction(outerContext, async (context) => {
+    const invitedUser = invitee.id && (await findInvitedUser(context, invitee.id, invitee.email));
+    if (invitedUser) return getUser(context, invitedUser);
+
     const [user] = await upsertInvitees(context, [invitee], roles);
     if (!user) throw new EmailTakenError();
     // Replaces the roles of an earlier invite, which may have been a mistake.
