@@ -1,5 +1,6 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
+import { queueMails } from '@bunkbell/server/platform/mail/queue-mail';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createEmail, invitePerson, readMails } from '../support/account-links';
@@ -138,6 +139,14 @@ test('a repeat of an invite that has since been revoked does not restore it', as
   expect(await camp.admin.call(accountsRoutes.createInvite, invite)).toMatchObject({ status: 'removed', roles: [] });
 });
 
+test('mail that is still queued is not sent to a removed user', async () => {
+  await queueMails(server.context, [{ userId: camp.staff.id, content: { subject: 'Absence', paragraphs: [] } }]);
+
+  await camp.admin.call(removeUser, { id: camp.staff.id });
+
+  expect(await readMails(server, camp.staff.email)).toEqual([]);
+});
+
 describe('guardians', () => {
   let child;
 
@@ -153,6 +162,14 @@ describe('guardians', () => {
 
     expect((await camp.staff.call(getProfile, {})).user.roles).toEqual(['parent', 'staff']);
     expect(await getChildStatus(camp.staff)).toBe(200);
+  });
+
+  test('mail about the child that is still queued is not sent to an unlinked guardian', async () => {
+    await linkUser(camp.staff);
+
+    await camp.admin.call(unlinkGuardian, { childId: child.id, userId: camp.parent.id });
+
+    expect(await readMails(server, camp.parent.email)).toEqual([]);
   });
 
   test('a new guardian gets one invite and the first is told once, however often the request is repeated', async () => {

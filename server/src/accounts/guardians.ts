@@ -8,7 +8,7 @@ import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import type { ActorContext, Context } from '../platform/context';
 import { ForbiddenError, RuleError } from '../platform/errors';
-import { queueMails } from '../platform/mail/queue-mail';
+import { cancelQueuedMails, queueMails } from '../platform/mail/queue-mail';
 import { publishEvent } from '../platform/realtime/publish';
 import { notifyGuardians } from '../platform/recipients';
 import { runAccessChange, setRoles } from './access-changes';
@@ -103,6 +103,7 @@ export async function detachGuardian(context: ActorContext, childId: string, use
 
   await context.db.updateTable('children').set({ parentId: firstGuardian.id }).where('id', '=', childId).execute();
   await context.db.deleteFrom('guardians').where('childId', '=', childId).where('userId', '=', userId).execute();
+  await cancelQueuedMails(context, { userId, childId });
   await recordAudit(context, { action: 'child.guardianUnlinked', subjectId: childId, details: { userId } });
   publishEvent(context, { orgId: context.actor.orgId, userIds }, { type: 'data.changed' });
   return true;

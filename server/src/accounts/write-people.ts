@@ -6,6 +6,7 @@ import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { getNow, type ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
+import { cancelQueuedMails } from '../platform/mail/queue-mail';
 import { assertAnotherAdmin, runAccessChange, setRoles } from './access-changes';
 import { announceGuardian, detachGuardian } from './guardians';
 import { sendInvites } from './invites';
@@ -83,6 +84,7 @@ export function removeUser(outerContext: ActorContext, { id }: { id: string }) {
       .where('id', '=', id)
       .execute();
     for (const child of person.children) await detachGuardian(context, child.id, id);
+    await cancelQueuedMails(context, { userId: id });
     await revokeLinks(context, [id]);
     await revokeSignIns(context, { orgId: person.orgId, userId: id });
     await recordAudit(context, { action: 'user.removed', subjectId: id, details: { previousRoles: person.roles } });

@@ -2,6 +2,7 @@ import type { Message } from '@bunkbell/core/messages/schemas';
 import { sql } from 'kysely';
 import { recordAudit } from '../platform/audit';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { cancelQueuedMails } from '../platform/mail/queue-mail';
 import { publishEvent } from '../platform/realtime/publish';
 import { getMailReference } from './notify-recipients';
 import { getMessage, lockMessage } from './read-messages';
@@ -25,11 +26,7 @@ export function withdrawMessage(outerContext: ActorContext, { id }: { id: string
       returning id, status`.execute(context.db);
 
     for (const message of changedMessages) {
-      await context.db
-        .deleteFrom('mails')
-        .where('reference', '=', getMailReference(message.id))
-        .where('status', '=', 'queued')
-        .execute();
+      await cancelQueuedMails(context, { reference: getMailReference(message.id) });
       await recordAudit(context, { action: `message.${message.status}`, subjectId: message.id });
     }
     publishEvent(context, { orgId: context.actor.orgId, userIds }, { type: 'data.changed' });

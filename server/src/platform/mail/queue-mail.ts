@@ -32,3 +32,14 @@ export async function queueMails(context: Context, mails: OutgoingMail[], priori
   const { mailsCte, jobsQuery } = buildQueueMailsSql(context, mails, priority);
   await sql`with ${mailsCte} ${jobsQuery}`.execute(context.db);
 }
+
+/** Deletes the unsent mails that match every field of `filter`. */
+export async function cancelQueuedMails(
+  context: Context,
+  filter: Partial<Omit<OutgoingMail, 'content'>>,
+): Promise<void> {
+  await context.db
+    .deleteFrom('mails')
+    .where((builder) => builder.and({ ...filter, status: 'queued' }))
+    .execute();
+}
