@@ -33,6 +33,14 @@ export interface Server {
   context: Context;
 }
 
+/** Many clients send the JSON content type on every request, a DELETE included. Fastify would refuse the empty body. */
+function allowEmptyJsonBodies(http: FastifyInstance): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
+    void parseJson(request, body || '{}', done);
+  });
+}
+
 export async function buildServer(options: ServerOptions): Promise<Server> {
   const { context, closeContext } = await openContext(options);
   const sockets = new SocketRegistry();
@@ -45,6 +53,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
     http: { keepAlive: true, keepAliveInitialDelay: 30_000 },
   });
 
+  allowEmptyJsonBodies(http);
   registerErrorReplies(http, AREAS);
   await registerSecurityHeaders(http, options.publicUrl);
   await http.register(compress, {
