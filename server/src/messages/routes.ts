@@ -1,3 +1,4 @@
+import { ALL_ROLES } from '@bunkbell/core/accounts/roles';
 import { MESSAGES_CHANNEL } from '@bunkbell/core/messages/events';
 import { messagesRoutes } from '@bunkbell/core/messages/routes';
 import { sql } from 'kysely';
@@ -42,7 +43,7 @@ export const messagesArea = defineArea({
         sql`exists (select from messages where attachments.id = any(attachment_ids) and ${isReadableBy(userId)})`,
     },
   },
-  channels: { [MESSAGES_CHANNEL]: { access: ['parent', 'coordinator'] } },
+  channels: { [MESSAGES_CHANNEL]: { access: ALL_ROLES } },
   jobs: [notifyRecipientsJob],
   sweeps: { sendScheduledMessages, deleteExpiredAttachments },
 });
