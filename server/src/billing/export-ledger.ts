@@ -1,18 +1,11 @@
-import type { LineItem } from '@bunkbell/core/billing/line-items';
-import { getMinorUnitsPerMajor } from '@bunkbell/core/billing/money';
-import { capitalize } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { FileDownload } from '../platform/area';
 import { getToday, type ActorContext } from '../platform/context';
-import { createCsvDownload } from '../platform/csv';
+import { createThreadTask } from '../platform/thread-pool';
 import { selectLineItems } from './balance-queries';
-import { METHOD_LABELS } from './receipts';
+import type { LedgerTask } from './ledger-csv.worker';
 
-/** A move between sessions has a type of its own, so that Payment and Refund rows match the bank's. */
-function getTypeLabel({ kind, purpose }: LineItem): string {
-  if (purpose === 'transfer') return 'Move';
-  return purpose === 'reversal' ? 'Cancellation' : capitalize(kind);
-}
+const buildLedgerCsv = createThreadTask<LedgerTask, FileDownload>(import.meta.url, 'ledger-csv');
 
 export async function exportLedger(
   context: ActorContext,
@@ -34,25 +27,12 @@ export async function exportLedger(
     ])
     .where('lineItems.orgId', '=', orgId);
   if (sessionId) query = query.where('sessions.id', '=', sessionId);
-  const lines = await query.execute();
 
-  const columns: Record<string, (line: (typeof lines)[number]) => string | number | null> = {
-    Date: (line) => line.date,
-    Session: (line) => line.sessionName,
-    Child: (line) => line.childName,
-    Parent: (line) => line.parentName,
-    Type: getTypeLabel,
-    Item: (line) => line.label,
-    [`Amount (${currency})`]: (line) => line.amountMinor / getMinorUnitsPerMajor(currency),
-    Due: (line) => line.dueDate,
-    Method: (line) => line.method && METHOD_LABELS[line.method],
-    Receipt: (line) => line.receiptNumber,
-    'Provider reference': (line) => line.providerRef,
-    Note: (line) => line.reason,
-    By: (line) => line.authorName,
-    Registration: (line) => line.registrationId,
-  };
-  const cellGetters = Object.values(columns);
-  const rows = lines.map((line) => cellGetters.map((getCell) => getCell(line)));
-  return createCsvDownload(`ledger-${getToday(context)}.csv`, Object.keys(columns), rows);
+  // One text value, which only the worker thread parses.
+  const { linesJson } = await context.db
+    .selectFrom(query.as('line'))
+    .select(sql<string>`coalesce(json_agg(line), '[]')::text`.as('linesJson'))
+    .executeTakeFirstOrThrow();
+  const download = await buildLedgerCsv({ fileName: `ledger-${getToday(context)}.csv`, currency, linesJson });
+  return { ...download, bytes: Buffer.from(download.bytes) };
 }

@@ -1,5 +1,4 @@
 import { formatMoney } from '@bunkbell/core/billing/money';
-import type { Payment } from '@bunkbell/core/billing/payments';
 import { formatCalendarDate } from '@bunkbell/core/common/date-format';
 import { getZonedDate } from '@bunkbell/core/common/dates';
 import type { FileDownload } from '../platform/area';
@@ -7,14 +6,8 @@ import type { ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { createPdfDetails, createPdfFigures } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
+import { METHOD_LABELS } from './method-labels';
 import { readPayment, type PaymentRecord } from './read-payments';
-
-export const METHOD_LABELS: Record<Payment['method'], string> = {
-  online: 'Online',
-  cash: 'Cash',
-  cheque: 'Cheque',
-  transfer: 'Bank transfer',
-};
 
 /** The rows that the receipt's PDF and mail share. */
 export function listReceiptRows(payment: PaymentRecord): { label: string; value: string }[] {
