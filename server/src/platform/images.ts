@@ -1,18 +1,19 @@
 import { LIMITS } from '@bunkbell/core/common/limits';
 import type { Sharp } from 'sharp';
+import { once } from 'es-toolkit';
 import { BadInputError, TooLargeError } from './errors';
 
 const FULL_SIZE_JPEG_QUALITY = 92;
 const RASTER_LOADERS = ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Heif'].map((format) => `VipsForeignLoad${format}Buffer`);
 
 // Imported on first use, which keeps libvips out of the memory of a process that handles no photo.
-async function loadSharp() {
+const loadSharp = once(async () => {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({ operation: RASTER_LOADERS });
   return sharp;
-}
+});
 
 async function transformPhoto(bytes: Buffer, transform: (photo: Sharp) => Promise<Buffer>): Promise<Buffer> {
   const sharp = await loadSharp();

@@ -25,7 +25,7 @@ export interface EventBus {
 }
 
 /** Merges envelopes that differ only in their event's array fields, which are concatenated. */
-export function mergeEnvelopes(envelopes: Envelope[]): Envelope[] {
+function mergeEnvelopes(envelopes: Envelope[]): Envelope[] {
   const mergedByKey = new Map<string, Envelope>();
   for (const { recipients, event } of envelopes) {
     const scalarFields = Object.entries(event).filter(([, value]) => !Array.isArray(value));
