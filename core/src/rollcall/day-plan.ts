@@ -1,11 +1,7 @@
 import { getZonedDate } from '../common/dates';
+import type { Period } from '../schedule/clashes';
 
 const DAY_MS = 24 * 60 * 60_000;
-
-interface Period {
-  startAt: string;
-  endAt: string;
-}
 
 export function isUnderWay({ startAt, endAt }: Period, now: string): boolean {
   return startAt <= now && now < endAt;

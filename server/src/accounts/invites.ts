@@ -8,6 +8,7 @@ import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { getAppUrl, getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { RuleError } from '../platform/errors';
 import { queueMails } from '../platform/mail/queue-mail';
 import { setRoles } from './access-changes';
@@ -71,7 +72,7 @@ export async function issueInvites(
   const users = await context.db
     .updateTable('users')
     .set({ invitedAt: getNow(context) })
-    .where('id', '=', sql<string>`any(${userIds})`)
+    .where('id', '=', matchAny(userIds))
     .where('accountStatus', 'in', ['invited', 'notInvited'])
     .returning(['id', 'name', 'email', 'roles'])
     .execute();

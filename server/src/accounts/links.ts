@@ -3,6 +3,7 @@ import { addHours } from 'date-fns';
 import { sql } from 'kysely';
 import { generateToken, hashToken } from '../platform/access/tokens';
 import { getNow, type Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { RuleError } from '../platform/errors';
 
 export const INVITE_LIFETIME_DAYS = 14;
@@ -53,7 +54,7 @@ export async function revokeLinks(context: Context, userIds: string[], keptReque
   let query = context.db
     .updateTable('accountLinks')
     .set({ revokedAt: getNow(context) })
-    .where('userId', '=', sql<string>`any(${userIds})`)
+    .where('userId', '=', matchAny(userIds))
     .where('usedAt', 'is', null)
     .where('revokedAt', 'is', null);
   if (keptRequestId) query = query.where('requestId', 'is distinct from', keptRequestId);

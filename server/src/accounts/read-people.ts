@@ -7,7 +7,7 @@ import { sql, type SqlBool } from 'kysely';
 import { SIGN_IN_LIFETIME_DAYS } from '../platform/access/authenticate';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext, Context } from '../platform/context';
-import { fetchPage, matchesSearch } from '../platform/database/queries';
+import { fetchPage, matchAny, matchesSearch } from '../platform/database/queries';
 import { INVITE_LIFETIME_DAYS } from './links';
 
 export function selectPeople(context: Context) {
@@ -50,7 +50,7 @@ export async function listUsers(
   // The ids are paged first, because an offset would run the subqueries of `selectPeople` for every skipped row.
   const { items, nextCursor } = await fetchPage(query.orderBy('searchName').orderBy('id'), page);
   const people = await selectPeople(context)
-    .where('users.id', '=', sql<string>`any(${items.map(({ id }) => id)})`)
+    .where('users.id', '=', matchAny(items.map(({ id }) => id)))
     .orderBy('searchName')
     .orderBy('id')
     .execute();

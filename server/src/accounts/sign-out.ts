@@ -1,32 +1,32 @@
-import type { ActorContext, Context } from '../platform/context';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import type { Actor, ActorContext, Context } from '../platform/context';
 import { publishAccountChange } from '../platform/realtime/publish';
 import { releasePushTokens } from './push-token';
 
-/** Revokes every token of a user except `keptSignInId`, and closes their sockets. */
-export async function revokeSignIns(
+type Owner = Pick<Actor, 'orgId' | 'userId'>;
+
+async function deleteSignIns(
   context: Context,
-  { orgId, userId }: { orgId: string; userId: string },
-  keptSignInId?: string,
+  { orgId, userId }: Owner,
+  condition: Expression<SqlBool>,
 ): Promise<void> {
-  const revokedSignIns = await context.db
+  const deletedSignIns = await context.db
     .deleteFrom('signIns')
     .where('userId', '=', userId)
-    .where('id', 'is distinct from', keptSignInId ?? null)
+    .where(condition)
     .returning(['userId', 'pushToken'])
     .execute();
-  await releasePushTokens(context, revokedSignIns);
+  await releasePushTokens(context, deletedSignIns);
   publishAccountChange(context, orgId, [userId]);
 }
 
+/** Revokes every token of a user except `keptSignInId`, and closes their sockets. */
+export function revokeSignIns(context: Context, owner: Owner, keptSignInId?: string): Promise<void> {
+  return deleteSignIns(context, owner, sql`id is distinct from ${keptSignInId ?? null}`);
+}
+
 export async function signOut(context: ActorContext) {
-  const { orgId, userId, signInId } = context.actor;
-  const revokedSignIns = await context.db
-    .deleteFrom('signIns')
-    .where('id', '=', signInId)
-    .returning(['userId', 'pushToken'])
-    .execute();
-  await releasePushTokens(context, revokedSignIns);
-  publishAccountChange(context, orgId, [userId]);
+  await deleteSignIns(context, context.actor, sql`id = ${context.actor.signInId}`);
   return {};
 }
 

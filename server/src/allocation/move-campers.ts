@@ -11,6 +11,7 @@ import { compact, isSubset, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
 import { getRegistration } from '../registration/read-registrations';
@@ -24,7 +25,7 @@ async function lockRegistrations(context: ActorContext, ids: string[]) {
     .selectFrom('registrations')
     .select(['id', 'childId', 'sessionId', 'groupId', 'roomId'])
     .select(sql<boolean>`holds_place(status) and child_id is not null`.as('holdsPlace'))
-    .where('id', '=', sql<string>`any(${ids})`)
+    .where('id', '=', matchAny(ids))
     .where('orgId', '=', context.actor.orgId)
     .orderBy('id')
     .forNoKeyUpdate()
@@ -56,7 +57,7 @@ async function writeRoomMoves(context: Context, batch: MoveBatch): Promise<void>
   const rooms = await context.db
     .selectFrom('rooms')
     .selectAll()
-    .where('id', '=', sql<string>`any(${uniq(compact(moves.flatMap((move) => [move.fromId, move.toId])))})`)
+    .where('id', '=', matchAny(uniq(compact(moves.flatMap((move) => [move.fromId, move.toId])))))
     .where('sessionId', '=', sessionId)
     .orderBy('id')
     .forNoKeyUpdate()
@@ -75,7 +76,7 @@ async function writeGroupMoves(context: Context, batch: MoveBatch): Promise<void
   const groups = await context.db
     .selectFrom('groups')
     .select('id')
-    .where('id', '=', sql<string>`any(${uniq(compact(batch.moves.map((move) => move.toId)))})`)
+    .where('id', '=', matchAny(uniq(compact(batch.moves.map((move) => move.toId)))))
     .where('sessionId', '=', batch.sessionId)
     .where('deletedAt', 'is', null)
     .forShare()

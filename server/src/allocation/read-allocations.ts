@@ -1,14 +1,12 @@
 import type { Allocations, Camper, Group, Room } from '@bunkbell/core/allocation/schemas';
 import type { Page } from '@bunkbell/core/common/paging';
 import { sql, type SqlBool } from 'kysely';
+import { compareNames } from '../platform/compare-names';
 import type { Context } from '../platform/context';
 
 interface SessionInput {
   sessionId: string;
 }
-
-// Numeric, so that Birch 2 sorts before Birch 10.
-const nameCollator = new Intl.Collator('en', { numeric: true });
 
 export function selectGroups(context: Context) {
   return context.db
@@ -24,7 +22,7 @@ export function selectGroups(context: Context) {
 
 export async function listGroups(context: Context, { sessionId }: SessionInput): Promise<Page<Group>> {
   const groups = await selectGroups(context).where('groups.sessionId', '=', sessionId).orderBy('groups.id').execute();
-  return { items: groups.sort((first, second) => nameCollator.compare(first.name, second.name)), nextCursor: null };
+  return { items: groups.sort((first, second) => compareNames(first.name, second.name)), nextCursor: null };
 }
 
 export async function listRooms(context: Context, { sessionId }: SessionInput): Promise<Page<Room>> {
@@ -34,10 +32,7 @@ export async function listRooms(context: Context, { sessionId }: SessionInput): 
     .where('sessionId', '=', sessionId)
     .orderBy('id')
     .execute();
-  rooms.sort(
-    (first, second) =>
-      nameCollator.compare(first.building, second.building) || nameCollator.compare(first.name, second.name),
-  );
+  rooms.sort((first, second) => compareNames(first.building, second.building) || compareNames(first.name, second.name));
   return { items: rooms, nextCursor: null };
 }
 

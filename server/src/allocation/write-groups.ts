@@ -1,11 +1,11 @@
 import type { groupRoutes } from '@bunkbell/core/allocation/group-routes';
 import { GROUP_COLOURS, type Group } from '@bunkbell/core/allocation/schemas';
-import { hasAnyRole, STAFF_ROLES, type Role } from '@bunkbell/core/accounts/roles';
 import { randomUUID } from 'node:crypto';
+import { assertStaffMember } from '../accounts/staff';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
-import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
-import { BadInputError, ForbiddenError } from '../platform/errors';
+import { getNow, runInTransaction, type ActorContext } from '../platform/context';
+import { ForbiddenError } from '../platform/errors';
 import { selectGroups } from './read-allocations';
 
 function getGroup(context: ActorContext, id: string): Promise<Group> {
@@ -15,23 +15,11 @@ function getGroup(context: ActorContext, id: string): Promise<Group> {
     .executeTakeFirstOrThrow(() => new ForbiddenError());
 }
 
-async function assertLeaderIsStaff(context: Context, leaderId: string): Promise<void> {
-  const leader = await context.db
-    .selectFrom('users')
-    .select(['roles', 'removedAt'])
-    .where('id', '=', leaderId)
-    .$narrowType<{ roles: Role[] }>()
-    .executeTakeFirstOrThrow();
-  if (leader.removedAt || !hasAnyRole(leader.roles, STAFF_ROLES)) {
-    throw new BadInputError('Choose a member of staff as the leader.', 'leaderId');
-  }
-}
-
 export async function createGroup(
   context: ActorContext,
   { id = randomUUID(), colour = GROUP_COLOURS.teal, ...fields }: HandlerInput<typeof groupRoutes.createGroup>,
 ): Promise<Group> {
-  if (fields.leaderId) await assertLeaderIsStaff(context, fields.leaderId);
+  if (fields.leaderId) await assertStaffMember(context, fields.leaderId, 'leaderId');
   await context.db
     .insertInto('groups')
     .values({ ...fields, id, colour, orgId: context.actor.orgId })
@@ -46,7 +34,8 @@ export async function updateGroup(
 ): Promise<Group> {
   const group = await getGroup(context, id);
   if (Object.keys(changes).length === 0) return group;
-  if (changes.leaderId && changes.leaderId !== group.leaderId) await assertLeaderIsStaff(context, changes.leaderId);
+  if (changes.leaderId && changes.leaderId !== group.leaderId)
+    await assertStaffMember(context, changes.leaderId, 'leaderId');
   await context.db.updateTable('groups').set(changes).where('id', '=', id).execute();
   return getGroup(context, id);
 }

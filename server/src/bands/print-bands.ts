@@ -4,6 +4,7 @@ import type { bandsRoutes } from '@bunkbell/core/bands/routes';
 import type { Band } from '@bunkbell/core/bands/schemas';
 import { getFullName } from '@bunkbell/core/registration/child';
 import { randomBytes } from 'node:crypto';
+import { getOrganisation } from '../accounts/profile';
 import type { FileDownload, HandlerInput } from '../platform/area';
 import { getNow, runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError, TooLargeError } from '../platform/errors';
@@ -69,11 +70,7 @@ async function issuePrintedBands(context: ActorContext, input: PrintInput): Prom
 
 export async function printBands(context: ActorContext, input: PrintInput): Promise<FileDownload> {
   const bands = await runInTransaction(context, (transactionContext) => issuePrintedBands(transactionContext, input));
-  const camp = await context.db
-    .selectFrom('organisations')
-    .select(['name', 'contactPhone'])
-    .where('id', '=', context.actor.orgId)
-    .executeTakeFirstOrThrow();
+  const camp = await getOrganisation(context, context.actor.orgId);
   return renderPdf(context, {
     fileName: 'QR bands.pdf',
     title: 'QR bands',

@@ -5,10 +5,10 @@ import { formatCalendarDate } from '@bunkbell/core/common/date-format';
 import { getZonedDate } from '@bunkbell/core/common/dates';
 import { getFullName } from '@bunkbell/core/registration/child';
 import { compact, groupBy, sumBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
 import type { FileDownload } from '../platform/area';
 import { getToday, type Actor, type ActorContext } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { createPdfFigures, createPdfHeading, createPdfTable } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
 import { readBalanceSummary, selectLineItems } from './balance-queries';
@@ -61,7 +61,7 @@ function createTotals(currency: string, lineGroups: LineItem[][]): Content {
 
 async function renderStatement(context: ActorContext, addressee: string | null, summaries: BalanceSummary[]) {
   const lines = await selectLineItems(context)
-    .where('lineItems.registrationId', '=', sql<string>`any(${summaries.map((summary) => summary.registrationId)})`)
+    .where('lineItems.registrationId', '=', matchAny(summaries.map((summary) => summary.registrationId)))
     .execute();
   const linesByRegistrationId = groupBy(lines, (line) => line.registrationId);
   const { paymentInstructions } = await getPaymentInstructions(context);

@@ -3,12 +3,11 @@ import { getFullName } from '@bunkbell/core/registration/child';
 import { groupBy } from 'es-toolkit';
 import type { Content } from 'pdfmake/interfaces';
 import type { FileDownload, HandlerInput } from '../platform/area';
+import { compareNames } from '../platform/compare-names';
 import type { ActorContext, Context } from '../platform/context';
 import { createPdfHeading, createPdfTable, PDF_COLORS } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
 import { getReadableSession } from './read-emergencies';
-
-const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
 function listMusterChildren(context: Context, sessionId: string) {
   return context.db

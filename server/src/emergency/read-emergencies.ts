@@ -8,7 +8,7 @@ import type { Session } from '@bunkbell/core/sessions/schemas';
 import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
 import { getNow, type ActorContext, type Context } from '../platform/context';
-import { fetchPage } from '../platform/database/queries';
+import { fetchPage, matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
 import { selectSessions } from '../sessions/read-sessions';
 
@@ -70,7 +70,7 @@ export async function loadBoardFacts(context: Context, sessionId: string, rollCa
   const marks = await context.db
     .selectFrom('rollMarks')
     .select(['id', 'rollCallId', 'childId', 'state', 'at', 'byUserId'])
-    .where('rollCallId', '=', sql<string>`any(${rollCallIds})`)
+    .where('rollCallId', '=', matchAny(rollCallIds))
     .execute();
   const withdrawals = await selectMarkWithdrawals(context).where('sessionId', '=', sessionId).execute();
   const checkedInRows = await context.db

@@ -6,9 +6,9 @@ import type { EmergencyReport } from '@bunkbell/core/emergency/report';
 import { findRespondedUserIds } from '@bunkbell/core/emergency/responses';
 import { getFullName } from '@bunkbell/core/registration/child';
 import { sortBy, upperFirst } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { FileDownload } from '../platform/area';
 import type { ActorContext, Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { createPdfFigures, createPdfHeading, createPdfTable } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
 import { getEmergencyName } from './describe-emergency';
@@ -26,7 +26,7 @@ function listChildren(context: Context, sessionId: string, childIds: string[]) {
     )
     .leftJoin('groups', 'groups.id', 'registrations.groupId')
     .select(['children.id', 'firstName', 'lastName', 'groups.name as groupName'])
-    .where('children.id', '=', sql<string>`any(${[...new Set(childIds)]})`)
+    .where('children.id', '=', matchAny([...new Set(childIds)]))
     .orderBy('children.searchName')
     .execute();
 }
@@ -44,7 +44,7 @@ export async function getEmergencyReport(context: ActorContext, { id }: { id: st
     context.db
       .selectFrom('users')
       .select(['id', 'name'])
-      .where('id', '=', sql<string>`any(${[...userIds]})`)
+      .where('id', '=', matchAny([...userIds]))
       .execute(),
     listChildren(context, summary.sessionId, [...board.countedChildIds, ...marks.map(({ childId }) => childId)]),
   ]);

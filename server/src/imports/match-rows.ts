@@ -1,9 +1,9 @@
 import type { Role } from '@bunkbell/core/accounts/roles';
 import { getChildKey, type FamilyRow } from '@bunkbell/core/imports/family-row';
 import type { RowOutcome } from '@bunkbell/core/imports/schemas';
-import { sql } from 'kysely';
 import { SELF_LINK_MESSAGE } from '../accounts/guardians';
 import type { ActorContext, Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 
 const OTHER_GUARDIAN_PROBLEM =
   'A child with this name and date of birth has another guardian. Link or invite this parent from People';
@@ -15,7 +15,7 @@ export async function findParentsByEmail(context: Context, rows: FamilyRow[]) {
   const users = await context.db
     .selectFrom('users')
     .select(['id', 'orgId', 'email', 'roles', 'accountStatus'])
-    .where('email', '=', sql<string>`any(${rows.map((row) => row.parentEmail)})`)
+    .where('email', '=', matchAny(rows.map((row) => row.parentEmail)))
     .$narrowType<{ roles: Role[] }>()
     .execute();
   return new Map<string | null, (typeof users)[number]>(users.map((user) => [user.email, user]));

@@ -7,12 +7,13 @@ import { sql } from 'kysely';
 import type { Content } from 'pdfmake/interfaces';
 import { recordAudit } from '../platform/audit';
 import { getNow, getToday, type ActorContext } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
 import { renderPdf } from '../platform/pdf/render-pdf';
 import { getSession } from '../sessions/read-sessions';
 import { createChartContent } from './chart-content';
 import { loadScheduledOrders, selectOrders } from './read-doses';
-import { matchAny, selectClinicVisits, selectDoseRecords } from './read-facts';
+import { selectClinicVisits, selectDoseRecords } from './read-facts';
 import { selectProfiles } from './read-profile';
 import { selectSessionProfiles } from './read-roster';
 

@@ -6,9 +6,10 @@ import type { ScheduledOrder } from '@bunkbell/core/medical/orders';
 import { groupBy, sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { getNow, getToday, type ActorContext, type Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { toInstant } from '../platform/zoned-time';
 import { createDoseScheduler, type DateRange } from './due-instants';
-import { matchAny, selectDoseRecords, selectUserName } from './read-facts';
+import { selectDoseRecords, selectUserName } from './read-facts';
 
 interface ScheduleScope extends DateRange {
   sessionId: string;

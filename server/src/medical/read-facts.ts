@@ -6,11 +6,6 @@ export function selectUserName<Name extends string | null = string>(userIdColumn
   return sql<Name>`(select name from users where users.id = ${sql.ref(userIdColumn)})`;
 }
 
-/** The right-hand side of `=` that matches any of `ids`. Unlike `in`, it takes an empty list. */
-export function matchAny(ids: string[]) {
-  return sql<string>`any(${ids})`;
-}
-
 export function selectDoseRecords({ db }: Context) {
   return db.selectFrom('doseRecords').selectAll().select(selectUserName('byUserId').as('byUserName'));
 }

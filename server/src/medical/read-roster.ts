@@ -2,10 +2,11 @@ import { addCalendarDays } from '@bunkbell/core/common/dates';
 import type { MedicalChange, MedicalRoster } from '@bunkbell/core/medical/roster';
 import { ROSTER_STATUSES } from '@bunkbell/core/sync/roster';
 import { getToday, type ActorContext } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import type { RosterSession } from '../sync/fact-store';
 import type { DateRange } from './due-instants';
 import { loadScheduledOrders } from './read-doses';
-import { matchAny, selectDoseRecords, selectUserName } from './read-facts';
+import { selectDoseRecords, selectUserName } from './read-facts';
 import { selectProfiles } from './read-profile';
 
 const OVERRUN_DAYS = 7;

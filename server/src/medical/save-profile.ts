@@ -8,6 +8,7 @@ import {
   type Medication,
 } from '@bunkbell/core/medical/profile';
 import { uniqBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { isGuardianOf } from '../platform/access/resources';
 import { recordAudit } from '../platform/audit';
@@ -67,7 +68,7 @@ async function isOwnChildInSession(context: ActorContext, childId: string): Prom
     .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
     .select(['registrations.status', 'sessions.status as sessionStatus', 'sessions.startDate'])
     .where('childId', '=', childId)
-    .where('registrations.status', 'in', ['submitted', 'accepted', 'checkedIn', 'checkedOut'])
+    .where(sql<boolean>`holds_place(registrations.status)`)
     .where('sessions.status', '<>', 'closed')
     .where(isGuardianOf(context.actor.userId, 'registrations.childId'))
     .execute();

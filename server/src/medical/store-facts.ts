@@ -5,11 +5,12 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { recordAudit } from '../platform/audit';
 import { getToday, type ActorContext } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import type { Upload } from '../sync/fact-store';
 import { lockChildren } from './lock-children';
 import { notifyMedics } from './notify-medics';
 import { selectOrders } from './read-doses';
-import { matchAny, selectClinicVisits, selectDoseRecords } from './read-facts';
+import { selectClinicVisits, selectDoseRecords } from './read-facts';
 
 /** Maps each child of the caller's organisation to the session that they are at, or else nearest to. */
 async function loadCurrentSessionIds(context: ActorContext, childIds: string[]) {

@@ -2,10 +2,10 @@ import type { attachmentRoutes } from '@bunkbell/core/messages/attachment-routes
 import type { Attachment } from '@bunkbell/core/messages/schemas';
 import { addDays } from 'date-fns/addDays';
 import { fileTypeFromBuffer } from 'file-type';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { FileDownload, HandlerInput } from '../platform/area';
 import { getNow, type ActorContext, type Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { BadInputError, ForbiddenError } from '../platform/errors';
 import { resizePhoto, stripPhotoMetadata } from '../platform/images';
 
@@ -67,7 +67,7 @@ export async function retainAttachments(context: ActorContext, attachmentIds: st
   const attachments = await context.db
     .updateTable('attachments')
     .set({ expiresAt: null })
-    .where('id', '=', sql<string>`any(${attachmentIds})`)
+    .where('id', '=', matchAny(attachmentIds))
     .where('orgId', '=', context.actor.orgId)
     .returning('fileName')
     .execute();

@@ -1,19 +1,7 @@
 import type { RollMark } from '@bunkbell/core/rollcall/schemas';
 import { countBy, sortBy } from 'es-toolkit';
 import { runInTransaction, type ActorContext } from '../platform/context';
-import { queueMails } from '../platform/mail/queue-mail';
-import { queuePush } from '../platform/push';
-import { listUserIdsWithRoles } from '../platform/recipients';
-
-async function queueAbsenceAlert(context: ActorContext, userIds: string[], rollCallId: string, childCount: number) {
-  const title = childCount === 1 ? 'A child is marked absent' : `${childCount} children are marked absent`;
-  const body = `${context.actor.name} is taking the roll call. Open it to see who is missing.`;
-  const screenPath = `/roll-calls/${rollCallId}`;
-  const content = { subject: title, paragraphs: [body], action: { label: 'Open the roll call', screenPath } };
-  const mails = userIds.map((userId) => ({ userId, content }));
-  await queuePush(context, { userIds, title, body, data: { screenPath } });
-  await queueMails(context, mails);
-}
+import { listUserIdsWithRoles, notifyStaff } from '../platform/recipients';
 
 /** Tells the other coordinators of absent marks, once per child and roll call however often a mark is uploaded. */
 export function alertAbsences(outerContext: ActorContext, marks: RollMark[]): Promise<void> {
@@ -27,7 +15,12 @@ export function alertAbsences(outerContext: ActorContext, marks: RollMark[]): Pr
     const coordinatorIds = await listUserIdsWithRoles(context, context.actor.orgId, ['coordinator']);
     const userIds = coordinatorIds.filter((userId) => userId !== context.actor.userId);
     for (const [rollCallId, childCount] of Object.entries(countBy(newAlerts, (alert) => alert.rollCallId))) {
-      await queueAbsenceAlert(context, userIds, rollCallId, childCount);
+      await notifyStaff(context, userIds, {
+        title: childCount === 1 ? 'A child is marked absent' : `${childCount} children are marked absent`,
+        body: `${context.actor.name} is taking the roll call. Open it to see who is missing.`,
+        actionLabel: 'Open the roll call',
+        screenPath: `/roll-calls/${rollCallId}`,
+      });
     }
   });
 }

@@ -1,21 +1,18 @@
-import { STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { findOutingClashes, findShiftClashes, type Period } from '@bunkbell/core/schedule/clashes';
 import type { scheduleRoutes } from '@bunkbell/core/schedule/routes';
 import type { DaySchedule } from '@bunkbell/core/schedule/schemas';
 import { groupBy } from 'es-toolkit';
-import { sql } from 'kysely';
+import { IS_CURRENT_STAFF } from '../accounts/staff';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
 import { convertWallClockPeriod, getDayPeriod } from './periods';
-
-export const isCurrentStaff = sql<boolean>`(users.removed_at is null and users.roles && ${STAFF_ROLES})`;
 
 /** The outings of every session of the organisation that overlap `period`, since sessions share their staff. */
 export function listOutings(context: ActorContext, period: Period) {
   return context.db
     .selectFrom('outings')
     .innerJoin('groups', 'groups.id', 'outings.groupId')
-    .leftJoin('users', (join) => join.onRef('users.id', '=', 'outings.leaderId').on(isCurrentStaff))
+    .leftJoin('users', (join) => join.onRef('users.id', '=', 'outings.leaderId').on(IS_CURRENT_STAFF))
     .select(['outings.id', 'outings.sessionId', 'groupId', 'title', 'place', 'startAt', 'endAt'])
     .select(['groups.name as groupName', 'groups.colour as groupColour'])
     .select(['users.id as leaderId', 'users.name as leaderName'])
@@ -36,7 +33,7 @@ export function listShifts(context: ActorContext, period: Period) {
     .innerJoin('users', 'users.id', 'rosterShifts.userId')
     .select(['rosterShifts.id', 'sessionId', 'userId', 'role', 'startAt', 'endAt', 'users.name as userName'])
     .where('rosterShifts.orgId', '=', context.actor.orgId)
-    .where(isCurrentStaff)
+    .where(IS_CURRENT_STAFF)
     .where('endAt', '>', period.startAt)
     .where('startAt', '<', period.endAt)
     .orderBy('startAt')
@@ -78,7 +75,7 @@ export async function getDaySchedule(
       .selectFrom('users')
       .select(['id', 'name'])
       .where('orgId', '=', context.actor.orgId)
-      .where(isCurrentStaff)
+      .where(IS_CURRENT_STAFF)
       .orderBy('searchName')
       .execute(),
   };

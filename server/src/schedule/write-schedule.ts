@@ -1,24 +1,14 @@
 import type { scheduleRoutes } from '@bunkbell/core/schedule/routes';
 import type { Outing, RosterShift } from '@bunkbell/core/schedule/schemas';
 import { randomUUID } from 'node:crypto';
+import { assertStaffMember } from '../accounts/staff';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
-import { BadInputError, ForbiddenError } from '../platform/errors';
+import { ForbiddenError } from '../platform/errors';
 import { getSession } from '../sessions/read-sessions';
 import { resolvePeriod } from './periods';
-import { isCurrentStaff } from './read-schedule';
 
 type Routes = typeof scheduleRoutes;
-
-async function assertStaffMember(context: ActorContext, userId: string, fieldPath: string): Promise<void> {
-  const { isStaff } = await context.db
-    .selectFrom('users')
-    .select(isCurrentStaff.as('isStaff'))
-    .where('id', '=', userId)
-    .where('orgId', '=', context.actor.orgId)
-    .executeTakeFirstOrThrow(() => new ForbiddenError());
-  if (!isStaff) throw new BadInputError('Choose a member of staff.', fieldPath);
-}
 
 function getOuting(context: ActorContext, id: string): Promise<Outing> {
   return context.db

@@ -21,3 +21,8 @@ export function matchesSearch(query: string, columns: string[]): Expression<SqlB
   const conditions = getSearchTerms(query).map((term) => sql`strpos(${text}, ${term}) > 0`);
   return sql`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 }
+
+/** The right-hand side of `=` that matches any of `values`. Unlike `in`, it takes an empty list. */
+export function matchAny(values: readonly (string | null)[]) {
+  return sql<string>`any(${values})`;
+}
