@@ -9,7 +9,6 @@ import { medicalArea } from './medical/routes';
 import { messagesArea } from './messages/routes';
 import { operationsArea } from './operations/routes';
 import { registrationArea } from './registration/routes';
-import { rollcallArea } from './rollcall/routes';
 import { scheduleArea } from './schedule/routes';
 import { sessionsArea } from './sessions/routes';
 import { syncArea } from './sync/routes';
@@ -22,7 +21,6 @@ export const AREAS = [
   billingArea,
   messagesArea,
   scheduleArea,
-  rollcallArea,
   emergencyArea,
   bandsArea,
   arrivalsArea,

@@ -4,7 +4,8 @@ import { runInTransaction, type ActorContext, type Context } from '../platform/c
 import { RuleError } from '../platform/errors';
 import { changeStatus } from '../registration/change-status';
 import { getRegistration } from '../registration/read-registrations';
-import { findLastCollection, lockStay, type LockedStay } from './lock-stay';
+import { lockStay, type LockedStay } from './locks';
+import { findLastCollection } from './read-collections';
 
 /** The lock conflicts with the one that closing a session takes, but not with other check-ins. */
 async function assertSessionNotClosed(context: Context, registrationId: string): Promise<void> {

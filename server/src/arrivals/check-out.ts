@@ -9,7 +9,8 @@ import { getNow, runInTransaction, type ActorContext } from '../platform/context
 import { BadInputError, ForbiddenError, RuleError } from '../platform/errors';
 import { changeStatus } from '../registration/change-status';
 import { getRegistration } from '../registration/read-registrations';
-import { findLastCollection, lockStay, type LockedStay } from './lock-stay';
+import { lockStay, type LockedStay } from './locks';
+import { findLastCollection } from './read-collections';
 import { listCollectors } from './read-stays';
 import { getReleaseRestriction } from './release-restriction';
 

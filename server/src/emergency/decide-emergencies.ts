@@ -7,7 +7,8 @@ import { sql } from 'kysely';
 import { recordAudit } from '../platform/audit';
 import type { ActorContext, Context } from '../platform/context';
 import { announceChange, type EmergencyChange } from './announce';
-import { EMERGENCY_COLUMNS, loadBoardFacts, selectEmergencies } from './read-emergencies';
+import { loadBoardFacts } from './read-board';
+import { EMERGENCY_COLUMNS, selectEmergencies } from './read-emergencies';
 
 /** Gives an `unaccounted` mark to every child who was checked in at any time during `emergency`. */
 async function addUnaccountedMarks(context: Context, { id, sessionId, startedAt, endedAt }: Emergency): Promise<void> {

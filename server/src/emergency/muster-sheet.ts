@@ -7,7 +7,7 @@ import { compareNames } from '../platform/compare-names';
 import type { ActorContext, Context } from '../platform/context';
 import { createPdfHeading, createPdfTable, PDF_COLORS } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
-import { getReadableSession } from './read-emergencies';
+import { getReadableSession } from '../sessions/visibility';
 
 function listMusterChildren(context: Context, sessionId: string) {
   return context.db

@@ -5,7 +5,8 @@ import type { HandlerInput } from '../platform/area';
 import { getNow, runInTransaction, type ActorContext } from '../platform/context';
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { publishFacts } from '../sync/publish-facts';
-import { getEmergency, lockSessionEmergencies } from './read-emergencies';
+import { lockSessionEmergencies } from './locks';
+import { getEmergency } from './read-board';
 import { storeActions, type StoreReporter } from './store-actions';
 import { storeStarts } from './store-starts';
 

@@ -4,7 +4,8 @@ import { groupBy } from 'es-toolkit';
 import type { ActorContext } from '../platform/context';
 import type { Upload } from '../sync/fact-store';
 import { decideEmergencies } from './decide-emergencies';
-import { findSessionIds, lockSessionEmergencies, selectEmergencyActions } from './read-emergencies';
+import { lockSessionEmergencies } from './locks';
+import { findSessionIds, selectEmergencyActions } from './read-emergencies';
 
 /** Where refusals and side effects are reported: an upload, or a route that stores one record. */
 export type StoreReporter = Pick<Upload, 'refuseRecord' | 'addFacts'>;

@@ -2,7 +2,8 @@ import type { EmergencyActionInput } from '@bunkbell/core/emergency/actions';
 import { createUndecidedEmergency, type Emergency, type EmergencyStart } from '@bunkbell/core/emergency/emergency';
 import type { ActorContext } from '../platform/context';
 import { decideEmergencies } from './decide-emergencies';
-import { lockSessionEmergencies, selectEmergencies } from './read-emergencies';
+import { lockSessionEmergencies } from './locks';
+import { selectEmergencies } from './read-emergencies';
 import { listPermittedActions, type StoreReporter } from './store-actions';
 
 /** Inserts the start with its roll call, unless a roll call already has its id. */

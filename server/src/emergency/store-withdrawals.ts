@@ -4,7 +4,8 @@ import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 import { announceLateWithdrawal } from './announce';
-import { findSessionIds, lockSessionEmergencies, selectEmergencies, selectMarkWithdrawals } from './read-emergencies';
+import { lockSessionEmergencies } from './locks';
+import { findSessionIds, selectEmergencies, selectMarkWithdrawals } from './read-emergencies';
 
 /** A mark that is not stored yet passes: it follows in the same outbox, and only its author knows its id. */
 async function assertMayWithdraw({ db, actor }: ActorContext, sessionId: string, record: MarkWithdrawalInput) {

@@ -3,7 +3,7 @@ import type { Emergency } from '@bunkbell/core/emergency/emergency';
 import type { TimelineEntry } from '@bunkbell/core/emergency/report';
 import { sortBy } from 'es-toolkit';
 import { getEmergencyName } from './describe-emergency';
-import type { loadBoard } from './read-emergencies';
+import { loadBoard } from './read-board';
 
 type LoadedBoard = Awaited<ReturnType<typeof loadBoard>>;
 type GetName = (userOrChildId: string) => string;

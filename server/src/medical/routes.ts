@@ -5,14 +5,9 @@ import { exportKitchenSheet } from './export-kitchen-sheet';
 import { listDoses } from './read-doses';
 import { getMedicalProfile } from './read-profile';
 import { sendDoseReminders } from './reminders';
-import {
-  declineMedication,
-  listMedicationReviews,
-  markChangeSeen,
-  reviewDoseRecords,
-  setMustSeeMedic,
-} from './reviews';
+import { declineMedication, listMedicationReviews } from './medication-requests';
 import { updateMedicalProfile } from './save-profile';
+import { markChangeSeen, reviewDoseRecords, setMustSeeMedic } from './write-flags';
 import { changeOrder, createOrder, stopOrder } from './write-orders';
 
 export const medicalArea = defineArea({

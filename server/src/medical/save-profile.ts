@@ -16,7 +16,7 @@ import { getNow, getToday, runInTransaction, type ActorContext } from '../platfo
 import { notifyGuardians } from '../platform/recipients';
 import { assertNoEditConflict } from './edit-conflicts';
 import { notifyMedics } from './notify-medics';
-import { lockChildren } from './lock-children';
+import { lockChildren } from './locks';
 import { loadProfile } from './read-profile';
 
 // `medications` is optional in requests, so omitting it must not leave a profile incomplete.

@@ -7,7 +7,7 @@ import { recordAudit } from '../platform/audit';
 import { getToday, type ActorContext } from '../platform/context';
 import { matchAny } from '../platform/database/queries';
 import type { Upload } from '../sync/fact-store';
-import { lockChildren } from './lock-children';
+import { lockChildren } from './locks';
 import { notifyMedics } from './notify-medics';
 import { selectOrders } from './read-doses';
 import { selectClinicVisits, selectDoseRecords } from './read-facts';

@@ -9,7 +9,7 @@ import { getNow, getToday, runInTransaction, type ActorContext } from '../platfo
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
 import { selectOrders } from './read-doses';
-import { confirmMedication } from './reviews';
+import { confirmMedication } from './medication-requests';
 
 type NewOrder = OrderFields & Pick<MedicationOrder, 'id' | 'lineId' | 'childId' | 'skipsPastDoses' | 'carriedTimes'>;
 

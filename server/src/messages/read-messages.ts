@@ -70,15 +70,3 @@ export async function getMessageWithThread(context: ActorContext, { id }: { id: 
   if (context.scope === 'family') query = query.where(isReadableBy(context.actor.userId));
   return { ...message, thread: await query.orderBy('messages.sentAt').orderBy('messages.sendAt').execute() };
 }
-
-/** Serialises updates, reminders and withdrawals. Resolves to the message's state and its thread's audience. */
-export function lockMessage(context: Context, id: string) {
-  return context.db
-    .selectFrom('messages')
-    .innerJoin('threads', 'threads.id', 'messages.threadId')
-    .selectAll('threads')
-    .select(['messages.status', 'messages.remindedAt'])
-    .where('messages.id', '=', id)
-    .forNoKeyUpdate('messages')
-    .executeTakeFirstOrThrow(() => new ForbiddenError());
-}

@@ -10,7 +10,8 @@ import { toInstant } from '../platform/zoned-time';
 import { retainAttachments } from './attachments';
 import { resolveAudience } from './audience';
 import { dispatchMessage } from './dispatch-message';
-import { findMessage, getMessage, lockMessage } from './read-messages';
+import { lockMessage } from './locks';
+import { findMessage, getMessage } from './read-messages';
 
 function getSendTime(context: ActorContext, schedule: MessageContent['schedule']): string {
   const now = getNow(context);

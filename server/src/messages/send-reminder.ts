@@ -6,8 +6,8 @@ import { RuleError } from '../platform/errors';
 import { enqueueJobs } from '../platform/jobs/queue';
 import { selectAudienceMembers } from './audience';
 import { getDelivery } from './delivery';
+import { lockMessage } from './locks';
 import { notifyRecipientsJob } from './notify-recipients';
-import { lockMessage } from './read-messages';
 
 export function sendReminder(outerContext: ActorContext, { id }: { id: string }): Promise<Delivery> {
   return runInTransaction(outerContext, async (context) => {

@@ -4,8 +4,9 @@ import { recordAudit } from '../platform/audit';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { cancelQueuedMails } from '../platform/mail/queue-mail';
 import { publishEvent } from '../platform/realtime/publish';
+import { lockMessage } from './locks';
 import { getMailReference } from './notify-recipients';
-import { getMessage, lockMessage } from './read-messages';
+import { getMessage } from './read-messages';
 
 async function listReaderIds(context: Context, messageId: string): Promise<string[]> {
   const readers = await context.db

@@ -2,15 +2,9 @@ import { scheduleRoutes } from '@bunkbell/core/schedule/routes';
 import { defineArea } from '../platform/area';
 import { copyScheduleDay } from './copy-day';
 import { getDaySchedule, listClashes } from './read-schedule';
-import {
-  createOuting,
-  createShift,
-  deleteOuting,
-  deleteShift,
-  setRollCallTimes,
-  updateOuting,
-  updateShift,
-} from './write-schedule';
+import { setRollCallTimes } from './roll-call-times';
+import { createOuting, deleteOuting, updateOuting } from './write-outings';
+import { createShift, deleteShift, updateShift } from './write-shifts';
 
 export const scheduleArea = defineArea({
   routes: scheduleRoutes,

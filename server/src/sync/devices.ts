@@ -3,8 +3,8 @@ import { LIMITS } from '@bunkbell/core/common/limits';
 import type { SyncDevice } from '@bunkbell/core/sync/routes';
 import { subDays } from 'date-fns';
 import { sql } from 'kysely';
-import { hasRecentEmergency } from '../emergency/read-emergencies';
 import { getNow, getToday, type ActorContext } from '../platform/context';
+import { hasRecentEmergency } from '../sessions/visibility';
 
 /** A phone that has been silent for longer is presumed to be out of use. */
 const DEVICE_RETENTION_DAYS = 14;

@@ -2,10 +2,10 @@ import { hasAnyRole, STAFF_ROLES } from '@bunkbell/core/accounts/roles';
 import { createEmptyFactSet, FACT_KIND_NAMES, FACT_KINDS, type FactKindName } from '@bunkbell/core/sync/facts';
 import type { syncRoutes } from '@bunkbell/core/sync/routes';
 import { sql, type SqlBool } from 'kysely';
-import { isSessionReadable } from '../emergency/read-emergencies';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
+import { isSessionReadable } from '../sessions/visibility';
 import { FACT_STORES } from './fact-stores';
 import { loadSharedRoster } from './roster-cache';
 

@@ -13,13 +13,3 @@ export function lockStay(context: Context, registrationId: string) {
 }
 
 export type LockedStay = Awaited<ReturnType<typeof lockStay>>;
-
-export function findLastCollection(context: Context, stay: LockedStay) {
-  return context.db
-    .selectFrom('collections')
-    .select(['collectorName', 'at'])
-    .where('childId', '=', stay.childId)
-    .where('registrationId', '=', stay.id)
-    .orderBy('id', 'desc')
-    .executeTakeFirst();
-}
