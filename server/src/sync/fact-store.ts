@@ -3,6 +3,7 @@ import type { FactSet, UploadRecords } from '@bunkbell/core/sync/facts';
 import type { Roster } from '@bunkbell/core/sync/roster';
 import type { Expression, SqlBool } from 'kysely';
 import type * as z from 'zod';
+import type { AuditEntry } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import type { DB } from '../platform/database/tables';
 
@@ -21,6 +22,8 @@ export interface FactReader<Fact = BaseFact> {
   table: keyof DB;
   /** A Kysely query on `table`, without an alias. */
   selectFacts(context: ActorContext): { where(condition: Expression<SqlBool>): { execute(): Promise<Fact[]> } };
+  /** Recorded for each download that holds any fact. */
+  downloadAuditAction?: AuditEntry['action'];
 }
 
 export interface FactWriter<Input = { id: string }, Fact = BaseFact> {

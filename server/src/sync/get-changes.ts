@@ -3,6 +3,7 @@ import { createEmptyFactSet, FACT_KIND_NAMES, FACT_KINDS, type FactKindName } fr
 import type { syncRoutes } from '@bunkbell/core/sync/routes';
 import { sql, type SqlBool } from 'kysely';
 import type { HandlerInput } from '../platform/area';
+import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 import { isSessionReadable } from '../sessions/visibility';
@@ -49,6 +50,17 @@ function getSyncState(context: ActorContext, sessionId: string, kindNames: FactK
     .executeTakeFirstOrThrow(() => new ForbiddenError());
 }
 
+async function loadFacts(context: ActorContext, name: FactKindName, sessionId: string, sinceXid?: string) {
+  const store = FACT_STORES[name];
+  const condition = buildFactCondition(name, sessionId, sinceXid);
+  const facts = await store.selectFacts(context).where(condition).execute();
+  if (store.downloadAuditAction && facts.length > 0) {
+    const details = { kind: name, count: facts.length };
+    await recordAudit(context, { action: store.downloadAuditAction, subjectId: sessionId, details });
+  }
+  return facts;
+}
+
 export async function getChanges(context: ActorContext, input: HandlerInput<typeof syncRoutes.getChanges>) {
   const { sessionId } = input;
   const { roles } = context.actor;
@@ -61,8 +73,7 @@ export async function getChanges(context: ActorContext, input: HandlerInput<type
   const cursor = claimedCursor && BigInt(claimedCursor.xid) <= BigInt(state.nextXid) ? claimedCursor : undefined;
   const factsByKind: Record<string, unknown[]> = {};
   for (const name of kindNames.filter((_name, index) => !cursor || state.changeFlags[index])) {
-    const condition = buildFactCondition(name, sessionId, cursor?.xid);
-    factsByKind[name] = await FACT_STORES[name].selectFacts(context).where(condition).execute();
+    factsByKind[name] = await loadFacts(context, name, sessionId, cursor?.xid);
   }
   const hasRosterChanged = cursor?.rosterVersion !== state.rosterVersion;
   return {
