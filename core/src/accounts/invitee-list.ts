@@ -9,8 +9,8 @@ function readLine(line: string): { email: string; name?: string }[] {
   const words = line.split(SEPARATORS).filter((word) => /\p{L}/u.test(word));
   const emailIndexes = words.flatMap((word, index) => (word.includes('@') ? [index] : []));
   if (emailIndexes.length === 0) return words.length > 0 ? [{ email: '' }] : [];
-  return emailIndexes.map((emailIndex, position) => {
-    const entry = emailIndexes.length === 1 ? words : words.slice((emailIndexes[position - 1] ?? -1) + 1, emailIndex);
+  return emailIndexes.map((emailIndex, entryIndex) => {
+    const entry = emailIndexes.length === 1 ? words : words.slice((emailIndexes[entryIndex - 1] ?? -1) + 1, emailIndex);
     const name = entry.filter((word) => !word.includes('@')).join(' ');
     return { email: (words[emailIndex] ?? '').replace(/^mailto:/i, ''), name: name || undefined };
   });

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { readDate, settleDateOrder } from './birth-dates';
+import { readDate, detectDateOrder } from './birth-dates';
 
-const settleColumn = (...texts: string[]) => settleDateOrder(texts.map((text) => ({ text, ...readDate(text) })));
+const settleColumn = (...texts: string[]) => detectDateOrder(texts.map((text) => ({ text, ...readDate(text) })));
 
 test.each([
   '2016-03-04',

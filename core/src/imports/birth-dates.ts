@@ -36,30 +36,32 @@ function buildDate(yearText: string, month: string | number, day: string): strin
   return `${year}-${String(month).padStart(2, '0')}-${day.padStart(2, '0')}`;
 }
 
-function readEitherWay(date: string | null): DateReadings {
+function createUnambiguousReadings(date: string | null): DateReadings {
   return { dayFirst: date, monthFirst: date };
 }
 
 /** Reads a date in any common spelling. No part is ever guessed: "3/15" is no date. */
 export function readDate(text: string): DateReadings {
   const foldedText = foldSearchText(text.slice(0, 100));
-  if (SHIFTED_INSTANT.test(foldedText)) return readEitherWay(null);
+  if (SHIFTED_INSTANT.test(foldedText)) return createUnambiguousReadings(null);
   const dateText = foldedText.replace(TIME_SUFFIX, '').replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3');
-  if (/^\d{5}$/.test(dateText)) return readEitherWay(addCalendarDays(SPREADSHEET_EPOCH, Number(dateText)));
+  if (/^\d{5}$/.test(dateText)) return createUnambiguousReadings(addCalendarDays(SPREADSHEET_EPOCH, Number(dateText)));
 
   const numbers = dateText.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   if (numbers.length === 3) {
-    if (first.length === 4) return readEitherWay(buildDate(first, second, third));
+    if (first.length === 4) return createUnambiguousReadings(buildDate(first, second, third));
     return { dayFirst: buildDate(third, second, first), monthFirst: buildDate(third, first, second) };
   }
   const month = numbers.length === 2 && findMonthNumber(dateText.match(/[a-z]{3,}/g) ?? []);
-  if (!month) return readEitherWay(null);
-  return readEitherWay(first.length === 4 ? buildDate(first, month, second) : buildDate(second, month, first));
+  if (!month) return createUnambiguousReadings(null);
+  return createUnambiguousReadings(
+    first.length === 4 ? buildDate(first, month, second) : buildDate(second, month, first),
+  );
 }
 
-/** Settles the order for a whole column from its dates that read only one way, or else asks. */
-export function settleDateOrder(dates: (DateReadings & { text: string })[]): {
+/** Infers a column's order from its unambiguous dates, or else returns a question. */
+export function detectDateOrder(dates: (DateReadings & { text: string })[]): {
   order?: DateOrder;
   question?: ImportQuestion;
 } {

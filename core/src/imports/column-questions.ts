@@ -14,7 +14,7 @@ function createOption(label: string, { index }: Column, field: ImportField, exam
   return { label, example, choices: { columns: [{ index, field }] } };
 }
 
-function askWhoseEmail(column: Column): ImportQuestion {
+function createEmailOwnerQuestion(column: Column): ImportQuestion {
   return {
     kind: 'column',
     message: `Whose address is in “${column.heading}”? That person gets the invite, and sees the child’s medical details.`,
@@ -25,11 +25,12 @@ function askWhoseEmail(column: Column): ImportQuestion {
   };
 }
 
-function askForField(field: RequiredField, freeColumns: Column[]): ImportQuestion {
+function createFieldQuestion(field: RequiredField, freeColumns: Column[]): ImportQuestion {
   const candidates = freeColumns.filter(
     ({ attribute, example }) => (attribute === 'email' || example.includes('@')) === (field === 'parentEmail'),
   );
-  if (field === 'parentEmail' && candidates.length === 1 && candidates[0]) return askWhoseEmail(candidates[0]);
+  if (field === 'parentEmail' && candidates.length === 1 && candidates[0])
+    return createEmailOwnerQuestion(candidates[0]);
   const options = candidates.flatMap((column) => [
     createOption(column.heading, column, field, column.example),
     ...(field === 'firstName' && /^\D+ \D+$/.test(column.example)
@@ -50,5 +51,5 @@ export function listColumnQuestions(columns: Column[]): ImportQuestion[] {
   const freeColumns = columns.filter(({ field, isChosen, example }) => field === 'ignore' && !isChosen && example);
   return (Object.keys(REQUIRED_FIELD_NAMES) as RequiredField[])
     .filter((field) => !mappedFields.includes(field))
-    .map((field) => askForField(field, freeColumns));
+    .map((field) => createFieldQuestion(field, freeColumns));
 }

@@ -49,19 +49,19 @@ function getRecognisedField(column: Column, contactTypeColumn: Column | undefine
   return CHILD_FIELD_BY_ATTRIBUTE[attribute] ?? 'ignore';
 }
 
-/** Whether `rival` has a better or an equal claim to what `column` seems to hold. */
-function isContestedBy(column: Column, rival: Column): boolean {
-  const isSameField = rival.field === column.field;
-  const areBothNames = CHILD_NAME_FIELDS.includes(column.field) && CHILD_NAME_FIELDS.includes(rival.field);
-  const overlaps = isSameField || (areBothNames && [column.field, rival.field].includes('fullName'));
-  if (rival === column || !overlaps) return false;
-  if (rival.isChosen) return true;
+/** Whether `otherColumn` maps to the same field as `column`, with equal or higher precedence. */
+function conflictsWithColumn(column: Column, otherColumn: Column): boolean {
+  const isSameField = otherColumn.field === column.field;
+  const areBothNames = CHILD_NAME_FIELDS.includes(column.field) && CHILD_NAME_FIELDS.includes(otherColumn.field);
+  const overlaps = isSameField || (areBothNames && [column.field, otherColumn.field].includes('fullName'));
+  if (otherColumn === column || !overlaps) return false;
+  if (otherColumn.isChosen) return true;
   // Beside "Child's name", a plain "First name" is that of whoever filled in the form.
-  if (rival.owner !== column.owner) return rival.owner === 'child';
+  if (otherColumn.owner !== column.owner) return otherColumn.owner === 'child';
   return isSameField || column.field === 'fullName';
 }
 
-/** Gives each column the field that the user chose, or else the one that its heading names beyond doubt. */
+/** Gives each column the field that the user chose, or else the one that its heading names unambiguously. */
 export function mapColumns({ headings, rows }: Table, choices: ImportChoices['columns'] = []): Column[] {
   const describedColumns = headings.map((heading, index): Column => {
     const choice = choices.find((candidate) => candidate.index === index);
@@ -79,9 +79,11 @@ export function mapColumns({ headings, rows }: Table, choices: ImportChoices['co
     column.isChosen ? column : { ...column, field: getRecognisedField(column, contactTypeColumn) },
   );
   return columns.map((column) => {
-    const isInDoubt =
-      !column.isChosen && isSingleColumnField(column.field) && columns.some((rival) => isContestedBy(column, rival));
-    return isInDoubt ? { ...column, field: 'ignore' } : column;
+    const isAmbiguous =
+      !column.isChosen &&
+      isSingleColumnField(column.field) &&
+      columns.some((otherColumn) => conflictsWithColumn(column, otherColumn));
+    return isAmbiguous ? { ...column, field: 'ignore' } : column;
   });
 }
 

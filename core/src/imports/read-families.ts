@@ -1,6 +1,6 @@
 import { foldSearchText } from '../common/search';
 import { getFullName } from '../registration/child';
-import { readDate, settleDateOrder, type DateOrder, type DateReadings } from './birth-dates';
+import { readDate, detectDateOrder, type DateOrder, type DateReadings } from './birth-dates';
 import { splitFullName } from './cells';
 import { listColumnQuestions } from './column-questions';
 import { getCell, mapColumns, type Column } from './columns';
@@ -75,7 +75,7 @@ export function readFamilies(table: Table, choices: ImportChoices, today: string
   const records = readRecords(table, usedColumns).filter(describesChild);
   const { order, question } = choices.dateOrder
     ? { order: choices.dateOrder }
-    : settleDateOrder(records.map(({ dobCell }) => dobCell));
+    : detectDateOrder(records.map(({ dobCell }) => dobCell));
   const datedRecords = records.map((record) => ({ ...record, dob: resolveDate(record.dobCell, order) }));
   return {
     columns,

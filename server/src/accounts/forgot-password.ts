@@ -7,7 +7,7 @@ import { composeResetMail } from './mails';
 import { limitResetRequests } from './rate-limits';
 import { selectPeople } from './read-people';
 
-/** Mails a reset link. Someone who has mislaid an unexpired invite gets a new invite instead. */
+/** Mails a reset link. A user with an unexpired invite gets a new invite instead. */
 export const sendPasswordResetJob: Job<{ email: string }> = {
   name: 'sendPasswordReset',
   run: (outerContext, { email }) =>

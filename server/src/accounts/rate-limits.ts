@@ -63,7 +63,7 @@ export async function limitPasswordAttempts(
   checkPassword: () => Promise<boolean>,
 ): Promise<boolean> {
   const { accountAndAddress, address, account } = createSignInCounters(context, email);
-  // In this order, one blocked client uses up neither its neighbours' attempts nor the account's.
+  // In this order, one blocked client consumes neither the address's attempts nor the account's.
   for (const counter of [accountAndAddress, address, account]) await counter.consumeAttempt();
   const isCorrect = await checkPassword();
   if (isCorrect) await Promise.all([address.refundAttempt(), resetSignInLimit(context, email)]);

@@ -28,7 +28,7 @@ async function replacePassword(
   await revokeSignIns(context, owner, owner.signInId);
 }
 
-/** Uses up `link` to give its holder `passwordHash`, and returns the holder. */
+/** Consumes `link`, sets its holder's `passwordHash`, and returns the holder. */
 export function redeemLink(outerContext: Context, link: LinkInput, passwordHash: string) {
   return runInTransaction(outerContext, async (context) => {
     const holder = await consumeLink(context, link);

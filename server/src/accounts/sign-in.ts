@@ -31,7 +31,7 @@ export async function signIn(
   if (!user || !isCorrect) throw new ForbiddenError(REFUSAL_MESSAGE);
 
   return runInTransaction(outerContext, async (context) => {
-    // A password change or removal during the verification must not leave this sign-in standing.
+    // A password change or removal during the verification must invalidate this sign-in.
     await context.db
       .selectFrom('users')
       .select('id')

@@ -54,14 +54,14 @@ export function selectBalanceSummaries(context: Context, today: string | Express
     ]);
 }
 
-export function readBalanceSummary(context: ActorContext, registrationId: string): Promise<BalanceSummary> {
+export function loadBalanceSummary(context: ActorContext, registrationId: string): Promise<BalanceSummary> {
   return selectBalanceSummaries(context, getToday(context))
     .where('registrations.id', '=', registrationId)
     .executeTakeFirstOrThrow();
 }
 
 /** The part of a summary that a payment's checks need, from a much cheaper query. */
-export function readBalanceFacts(context: Context, registrationId: string): Promise<BalanceFacts> {
+export function loadBalanceFacts(context: Context, registrationId: string): Promise<BalanceFacts> {
   return context.db
     .selectFrom('registrations')
     .select([

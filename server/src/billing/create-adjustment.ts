@@ -8,7 +8,7 @@ import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
 import { notifyGuardians } from '../platform/recipients';
-import { readBalanceSummary, selectLineItems } from './balance-queries';
+import { loadBalanceSummary, selectLineItems } from './balance-queries';
 import { AmountError, assertHasPlace } from './guards';
 import { lockRegistration } from './locks';
 
@@ -28,7 +28,7 @@ export function createAdjustment(
     const existingLine = await lineQuery.executeTakeFirst();
     if (existingLine) return existingLine;
 
-    const balance = await readBalanceSummary(context, registrationId);
+    const balance = await loadBalanceSummary(context, registrationId);
     assertHasPlace(balance);
     if (kind === 'discount' && amountMinor > balance.chargedMinor) {
       throw new AmountError(

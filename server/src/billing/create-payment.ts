@@ -7,18 +7,18 @@ import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { getAppUrl, runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
-import { readBalanceFacts } from './balance-queries';
+import { loadBalanceFacts } from './balance-queries';
 import { AmountError, assertHasPlace, assertNoPendingPayment } from './guards';
 import { lockRegistration } from './locks';
 import { submitToProvider } from './provider-sync';
-import { isRepeatedPayment, readPayment } from './read-payments';
+import { isRepeatedPayment, loadPayment } from './read-payments';
 import { insertCompletedPayment, insertPendingPayment } from './settle-payment';
 
 /** Locks a registration that can take a payment, and returns its balance. Returns null if payment `id` already exists. */
 async function beginPayment(context: ActorContext, id: string, registrationId: string): Promise<BalanceFacts | null> {
   await lockRegistration(context, registrationId);
   if (await isRepeatedPayment(context, id, 'payment')) return null;
-  const balance = await readBalanceFacts(context, registrationId);
+  const balance = await loadBalanceFacts(context, registrationId);
   assertHasPlace(balance);
   assertNoPendingPayment(balance);
   return balance;
@@ -57,11 +57,11 @@ export function recordManualPayment(
   const { orgId, userId: authorId, currency } = outerContext.actor;
   return runInTransaction(outerContext, async (context) => {
     const balance = await beginPayment(context, id, fields.registrationId);
-    if (!balance) return readPayment(context, id);
+    if (!balance) return loadPayment(context, id);
     if (fields.amountMinor > balance.balanceMinor && !allowsOverpayment) {
       throw new AmountError(`This is more than the balance of ${formatMoney(balance.balanceMinor, currency)}`);
     }
     await insertCompletedPayment(context, { ...fields, id, orgId, authorId, note: note || null });
-    return readPayment(context, id);
+    return loadPayment(context, id);
   });
 }

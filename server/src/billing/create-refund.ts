@@ -5,11 +5,11 @@ import type { billingRoutes } from '@bunkbell/core/billing/routes';
 import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
 import { runInTransaction, type ActorContext } from '../platform/context';
-import { readBalanceFacts } from './balance-queries';
+import { loadBalanceFacts } from './balance-queries';
 import { AmountError, assertNoPendingPayment } from './guards';
 import { lockPayment } from './locks';
 import { submitToProvider } from './provider-sync';
-import { isRepeatedPayment, readPayment } from './read-payments';
+import { isRepeatedPayment, loadPayment } from './read-payments';
 import { insertCompletedPayment, insertPendingPayment, type NewPayment } from './settle-payment';
 
 type RefundInput = HandlerInput<typeof billingRoutes.createRefund>;
@@ -22,8 +22,8 @@ async function insertRefund(
   const { orgId, userId: authorId, currency } = context.actor;
   const { registrationId } = await lockPayment(context, paymentId);
   if (await isRepeatedPayment(context, id, 'refund')) return null;
-  assertNoPendingPayment(await readBalanceFacts(context, registrationId));
-  const payment = await readPayment(context, paymentId);
+  assertNoPendingPayment(await loadBalanceFacts(context, registrationId));
+  const payment = await loadPayment(context, paymentId);
   const refundableMinor = getRefundableAmount(payment);
   if (amountMinor > refundableMinor) {
     throw new AmountError(`The most that can be refunded is ${formatMoney(refundableMinor, currency)}`);
@@ -54,5 +54,5 @@ export async function createRefund(outerContext: ActorContext, input: RefundInpu
     const options = { idempotencyKey: id, currency: outerContext.actor.currency };
     await submitToProvider(outerContext, id, (provider) => provider.refund?.(providerRef, amountMinor, options));
   }
-  return readPayment(outerContext, id);
+  return loadPayment(outerContext, id);
 }

@@ -12,7 +12,7 @@ import { changeStatus } from '../registration/change-status';
 import { createRegistration } from '../registration/create-registration';
 import { selectRegistrations } from '../registration/read-registrations';
 import { getSession } from '../sessions/read-sessions';
-import { readBalanceSummary } from './balance-queries';
+import { loadBalanceSummary } from './balance-queries';
 import { priceRegistration } from './charges';
 import { assertNoPendingPayment } from './guards';
 import { lockRegistration } from './locks';
@@ -88,7 +88,7 @@ export function moveRegistration(
       .executeTakeFirst();
     if (existingRegistration) return existingRegistration;
 
-    const source = await readBalanceSummary(context, registrationId);
+    const source = await loadBalanceSummary(context, registrationId);
     if (!source.child || source.status === 'cancelled') {
       throw new RuleError('registration_ended', 'This registration has ended, so it can’t be moved.');
     }

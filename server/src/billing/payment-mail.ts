@@ -3,7 +3,7 @@ import { runInTransaction } from '../platform/context';
 import type { Job } from '../platform/jobs/queue';
 import type { MailContent } from '../platform/mail/render-mail';
 import { notifyGuardians } from '../platform/recipients';
-import { readPayment, type PaymentRecord } from './read-payments';
+import { loadPayment, type PaymentRecord } from './read-payments';
 import { listReceiptRows } from './receipts';
 
 /** A payer sees an earlier decline on screen, so only a later one is mailed. */
@@ -37,7 +37,7 @@ export type PaymentOutcome = 'completed' | 'failed';
 export const notifyPaymentOutcomeJob: Job<{ paymentId: string; outcome: PaymentOutcome }> = {
   name: 'notifyPaymentOutcome',
   async run(outerContext, { paymentId, outcome }) {
-    const payment = await readPayment(outerContext, paymentId);
+    const payment = await loadPayment(outerContext, paymentId);
     const { childId } = payment;
     if (!childId) return;
     const content = outcome === 'failed' ? composeFailureMail(payment) : composeReceiptMail(payment);

@@ -4,12 +4,12 @@ import { sumBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
 import { isGuardianOf } from '../platform/access/resources';
 import { getToday, type ActorContext } from '../platform/context';
-import { readBalanceSummary, selectBalanceSummaries, selectLineItems } from './balance-queries';
+import { loadBalanceSummary, selectBalanceSummaries, selectLineItems } from './balance-queries';
 import { refreshPendingPayment } from './provider-sync';
-import { readPayment } from './read-payments';
+import { loadPayment } from './read-payments';
 
-async function readBalance(context: ActorContext, registrationId: string): Promise<Balance> {
-  const summary = await readBalanceSummary(context, registrationId);
+async function loadBalance(context: ActorContext, registrationId: string): Promise<Balance> {
+  const summary = await loadBalanceSummary(context, registrationId);
   const lineItems = await selectLineItems(context).where('lineItems.registrationId', '=', registrationId).execute();
   const latestPayment = await context.db
     .selectFrom('payments')
@@ -33,7 +33,7 @@ export async function getBalance(context: ActorContext, { id }: { id: string }):
   return context.db
     .transaction()
     .setIsolationLevel('repeatable read')
-    .execute((db) => readBalance({ ...context, db }, id));
+    .execute((db) => loadBalance({ ...context, db }, id));
 }
 
 export async function getFamilyBalance(context: ActorContext): Promise<FamilyBalance> {
@@ -56,6 +56,6 @@ export async function getFamilyBalance(context: ActorContext): Promise<FamilyBal
 
 export async function getPayment(context: ActorContext, { id }: { id: string }): Promise<PaymentDetail> {
   await refreshPendingPayment(context, 'id', id);
-  const payment = await readPayment(context, id);
+  const payment = await loadPayment(context, id);
   return context.scope === 'family' ? { ...payment, resolutionNote: null } : payment;
 }

@@ -38,11 +38,11 @@ function selectPaymentDetails(context: Context) {
   );
 }
 
-export function readPayment(context: Context, id: string) {
+export function loadPayment(context: Context, id: string) {
   return selectPaymentDetails(context).where('payments.id', '=', id).executeTakeFirstOrThrow();
 }
 
-export type PaymentRecord = Awaited<ReturnType<typeof readPayment>>;
+export type PaymentRecord = Awaited<ReturnType<typeof loadPayment>>;
 
 /** Whether the caller has already created the payment `id`. Throws if the id is someone else's. */
 export async function isRepeatedPayment(context: ActorContext, id: string, kind: Payment['kind']): Promise<boolean> {

@@ -7,7 +7,7 @@ import { RuleError } from '../platform/errors';
 import { createPdfDetails, createPdfFigures } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
 import { METHOD_LABELS } from './method-labels';
-import { readPayment, type PaymentRecord } from './read-payments';
+import { loadPayment, type PaymentRecord } from './read-payments';
 
 /** The rows that the receipt's PDF and mail share. */
 export function listReceiptRows(payment: PaymentRecord): { label: string; value: string }[] {
@@ -28,7 +28,7 @@ export function listReceiptRows(payment: PaymentRecord): { label: string; value:
 }
 
 export async function getReceipt(context: ActorContext, { id }: { id: string }): Promise<FileDownload> {
-  const payment = await readPayment(context, id);
+  const payment = await loadPayment(context, id);
   const { receiptNumber, kind, amountMinor, currency } = payment;
   if (receiptNumber === null) {
     throw new RuleError('no_receipt', `This ${kind} hasn’t gone through, so it has no receipt.`);

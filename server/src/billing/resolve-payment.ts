@@ -6,7 +6,7 @@ import { runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { lockPayment } from './locks';
 import { refreshPendingPayment } from './provider-sync';
-import { readPayment } from './read-payments';
+import { loadPayment } from './read-payments';
 import { COMPLETED_STATUSES, settlePayment } from './settle-payment';
 
 export async function resolvePayment(
@@ -33,6 +33,6 @@ export async function resolvePayment(
     await recordAudit(context, { action: 'payment.resolved', subjectId: id, details: { outcome } });
     const status = outcome === 'failed' ? outcome : COMPLETED_STATUSES[payment.kind];
     await settlePayment(context, id, { status, reason: 'The camp checked with the provider, and no money moved.' });
-    return readPayment(context, id);
+    return loadPayment(context, id);
   });
 }

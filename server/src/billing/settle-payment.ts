@@ -70,7 +70,7 @@ async function announceOutcome(context: Context, payment: PaymentRow, outcome: P
 
 /**
  * The only function that takes a payment or refund out of `pending`. It re-reads the row under a lock, so concurrent
- * and repeated calls post one line. Money that moved is posted even if the payment had been given up as failed.
+ * and repeated calls post one line. Money that moved is posted even if the payment had been resolved as failed.
  */
 export async function settlePayment(outerContext: Context, id: string, { status, reason }: ProviderStatus) {
   if (status === 'pending') return;

@@ -11,7 +11,7 @@ import { getToday, type Actor, type ActorContext } from '../platform/context';
 import { matchAny } from '../platform/database/queries';
 import { createPdfFigures, createPdfHeading, createPdfTable } from '../platform/pdf/content';
 import { renderPdf } from '../platform/pdf/render-pdf';
-import { readBalanceSummary, selectLineItems } from './balance-queries';
+import { loadBalanceSummary, selectLineItems } from './balance-queries';
 import { getPaymentInstructions } from './payment-instructions';
 import { getFamilyBalance } from './read-balances';
 
@@ -81,7 +81,7 @@ async function renderStatement(context: ActorContext, addressee: string | null, 
 }
 
 export async function getStatement(context: ActorContext, { id }: { id: string }): Promise<FileDownload> {
-  const summary = await readBalanceSummary(context, id);
+  const summary = await loadBalanceSummary(context, id);
   return renderStatement(context, summary.parentName, [summary]);
 }
 

@@ -33,7 +33,7 @@ function findExampleWords(text: string): string {
 }
 
 /** Offers each encoding in which the whole file is readable, with words from the file as that encoding spells them. */
-export function askForEncoding(bytes: Uint8Array): ImportQuestion {
+export function createEncodingQuestion(bytes: Uint8Array): ImportQuestion {
   const options = ENCODINGS.flatMap((encoding) => {
     const option = { label: ENCODING_LABELS[encoding], choices: { encoding } };
     if (encoding === 'utf-8') return [option];

@@ -45,15 +45,16 @@ export async function matchRows(context: ActorContext, rows: FamilyRow[]): Promi
   const guardianIdsByKey = await findGuardianIdsByChildKey(context);
 
   return rows.map((row): MatchedRow => {
-    const leaveOut = (...problems: string[]): MatchedRow => ({ ...row, problems, outcome: 'leftOut' });
-    if (row.problems.length > 0) return leaveOut(...row.problems);
+    const excludeRow = (...problems: string[]): MatchedRow => ({ ...row, problems, outcome: 'leftOut' });
+    if (row.problems.length > 0) return excludeRow(...row.problems);
     const parent = parentsByEmail.get(row.parentEmail);
     const guardianIds = guardianIdsByKey.get(getChildKey(row));
     if (parent && guardianIds?.includes(parent.id)) return { ...row, outcome: 'existing' };
-    if (guardianIds) return leaveOut(OTHER_GUARDIAN_PROBLEM);
-    if (parent && parent.orgId !== context.actor.orgId) return leaveOut('This email address can’t be used here');
-    if (parent?.id === context.actor.userId) return leaveOut(SELF_LINK_MESSAGE);
-    if (parent?.accountStatus === 'removed') return leaveOut('This parent was removed. Invite them again from People');
+    if (guardianIds) return excludeRow(OTHER_GUARDIAN_PROBLEM);
+    if (parent && parent.orgId !== context.actor.orgId) return excludeRow('This email address can’t be used here');
+    if (parent?.id === context.actor.userId) return excludeRow(SELF_LINK_MESSAGE);
+    if (parent?.accountStatus === 'removed')
+      return excludeRow('This parent was removed. Invite them again from People');
     return { ...row, outcome: 'new' };
   });
 }

@@ -5,7 +5,7 @@ import type { Table } from '@bunkbell/core/imports/table';
 import { legacyHookDecode } from '@exodus/bytes/encoding.js';
 import { fileTypeFromBuffer } from 'file-type';
 import { BadInputError } from '../platform/errors';
-import { askForEncoding } from './encoding-question';
+import { createEncodingQuestion } from './encoding-question';
 import { readCsv } from './read-csv';
 import { readXlsx } from './read-xlsx';
 import { SheetTooLargeError } from './sheet-rows';
@@ -45,7 +45,7 @@ async function readTextTable({ bytes, choices }: ImportFile): Promise<TableResul
   if (refusedType) throw new BadInputError(`This is ${refusedType}. Save the list as CSV or as Excel (.xlsx).`, 'file');
   const text = legacyHookDecode(bytes, choices.encoding ?? 'utf-8');
   return !choices.encoding && UNDECODED_TEXT.test(text)
-    ? { question: askForEncoding(bytes) }
+    ? { question: createEncodingQuestion(bytes) }
     : { table: readCsv(text) };
 }
 

@@ -32,7 +32,7 @@ function getSubjectLine(message: Message, isReminder: boolean): string {
   return isUpdate(message) ? `Update: ${message.subject}` : message.subject;
 }
 
-function buildMail(message: Message, subject: string): MailContent {
+function composeMail(message: Message, subject: string): MailContent {
   const { body, authorName, attachments } = message;
   return {
     subject,
@@ -59,7 +59,7 @@ async function claimRecipients(context: Context, messageId: string) {
 /** A reminder replaces the earlier mail, so that each recipient has one delivery result and at most one queued mail. */
 async function replaceMails(context: Context, message: Message, subject: string, userIds: string[]): Promise<void> {
   const reference = getMailReference(message.id);
-  const content = buildMail(message, subject);
+  const content = composeMail(message, subject);
   await sql`delete from mails where reference = ${reference} and user_id = any(${userIds})`.execute(context.db);
   const mails = userIds.map((userId) => ({ userId, reference, content }));
   await queueMails(context, mails, 'bulk');

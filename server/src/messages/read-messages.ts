@@ -3,20 +3,20 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import type { ActorContext, Context } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 
-const audienceColumn = sql<Message['audience']>`json_strip_nulls(json_build_object(
+const AUDIENCE_COLUMN = sql<Message['audience']>`json_strip_nulls(json_build_object(
   'kind', threads.audience_kind,
   'id', coalesce(threads.parent_id, threads.group_id, threads.session_id),
   'includesWaitlist', nullif(threads.includes_waitlist, false)
 ))`.as('audience');
 
-const audienceNameColumn = sql<string>`concat_ws(
+const AUDIENCE_NAME_COLUMN = sql<string>`concat_ws(
   ' · ',
   (select name from users where id = threads.parent_id),
   (select name from groups where id = threads.group_id),
   (select name from sessions where id = threads.session_id)
 )`.as('audienceName');
 
-const attachmentsColumn = sql<Attachment[]>`(
+const ATTACHMENTS_COLUMN = sql<Attachment[]>`(
   select coalesce(json_agg(
     json_build_object('id', id, 'fileName', file_name, 'byteCount', byte_count, 'isPhoto', is_photo)
     order by array_position(messages.attachment_ids, id)
@@ -40,9 +40,9 @@ export function selectMessages(context: Context) {
       'messages.sentAt',
       'threads.subject',
       'author.name as authorName',
-      audienceColumn,
-      audienceNameColumn,
-      attachmentsColumn,
+      AUDIENCE_COLUMN,
+      AUDIENCE_NAME_COLUMN,
+      ATTACHMENTS_COLUMN,
     ]);
 }
 
