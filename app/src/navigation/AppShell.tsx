@@ -47,7 +47,12 @@ export function AppShell() {
       onStateChange={readNavigationState}
     >
       <StatusBar style="light" />
-      <View style={[styles.shell, isWide && { paddingTop: insets.top }]}>
+      <View
+        style={[
+          styles.shell,
+          { paddingTop: isWide ? insets.top : 0, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
+      >
         {/* Runtimes may navigate, so they wait for the navigator. */}
         {navigationState && <AreaRuntimes />}
         <ReleaseNotice />

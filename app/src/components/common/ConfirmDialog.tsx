@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useEffect, useId } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { SPACING } from '../../theme/tokens';
@@ -22,11 +21,9 @@ interface ConfirmState {
   /** Outlives `resolve`, so that the dialog keeps its text while it fades out. */
   confirmation?: Confirmation;
   resolve?: (isConfirmed: boolean) => void;
-  /** Mounted hosts, innermost last. iOS can only present a dialog from the topmost modal. */
-  hostIds: string[];
 }
 
-const useConfirmStore = create<ConfirmState>(() => ({ hostIds: [] }));
+const useConfirmStore = create<ConfirmState>(() => ({}));
 
 function answerConfirmation(isConfirmed: boolean): void {
   const { resolve } = useConfirmStore.getState();
@@ -51,13 +48,7 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 export function ConfirmDialogHost() {
-  const hostId = useId();
-  const { confirmation, resolve, hostIds } = useConfirmStore();
-  useEffect(() => {
-    useConfirmStore.setState((state) => ({ hostIds: [...state.hostIds, hostId] }));
-    return () => useConfirmStore.setState((state) => ({ hostIds: state.hostIds.filter((id) => id !== hostId) }));
-  }, [hostId]);
-
+  const { confirmation, resolve } = useConfirmStore();
   if (!confirmation) return null;
   const {
     title,
@@ -68,12 +59,7 @@ export function ConfirmDialogHost() {
     icon = destructive ? 'warning' : 'help-circle',
   } = confirmation;
   return (
-    <ModalSurface
-      centred
-      label={title}
-      isOpen={resolve !== undefined && hostIds.at(-1) === hostId}
-      onDismiss={() => answerConfirmation(false)}
-    >
+    <ModalSurface centred label={title} isOpen={resolve !== undefined} onDismiss={() => answerConfirmation(false)}>
       <ScrollView contentContainerStyle={styles.content}>
         <Column align="center">
           <IconTile name={icon} tone={destructive ? 'danger' : 'brand'} size={56} />

@@ -22,6 +22,11 @@ const CONVERTERS = {
   },
 };
 
+function clampDate(date: Date, { minimumDate, maximumDate }: { minimumDate?: Date; maximumDate?: Date }): Date {
+  if (minimumDate && date < minimumDate) return minimumDate;
+  return maximumDate && date > maximumDate ? maximumDate : date;
+}
+
 export function DateTimeInput({
   mode,
   value,
@@ -52,7 +57,9 @@ export function DateTimeInput({
 
   function openPicker(): void {
     const initialValue = value || startDate;
-    const initialDate = initialValue ? converter.parse(initialValue) : new Date();
+    const preferredDate = initialValue ? converter.parse(initialValue) : new Date();
+    // The iOS wheel shows the nearest allowed date without reporting it.
+    const initialDate = clampDate(preferredDate, pickerProps);
     if (Platform.OS === 'android') {
       DateTimePickerAndroid.open({
         ...pickerProps,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsScreenFocused } from '../../hooks/useIsScreenFocused';
 import { useDisplayStore } from '../../store/display-store';
 import { createStyles, useIsWide } from '../../theme/theme';
@@ -20,6 +20,8 @@ interface ModalSurfaceProps {
 export function ModalSurface({ label, isOpen, onDismiss, centred, children }: ModalSurfaceProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // Below an emergency bar a screen has no top inset, but its modals still cover the whole window.
+  const topInset = useSafeAreaFrame().y + insets.top;
   const isCentred = useIsWide() || centred;
   const isSuspended = useDisplayStore((display) => display.areModalsSuspended);
   const isScreenFocused = useIsScreenFocused();
@@ -29,7 +31,7 @@ export function ModalSurface({ label, isOpen, onDismiss, centred, children }: Mo
     <ModalWindow label={label} isOpen={isVisible} onDismiss={onDismiss} slidesUp={!isCentred}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.frame, isCentred && styles.centredFrame, { paddingTop: insets.top + SPACING.xxl }]}
+        style={[styles.frame, isCentred && styles.centredFrame, { paddingTop: topInset + SPACING.xxl }]}
       >
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
         <View style={[styles.surface, isCentred ? styles.dialog : { paddingBottom: insets.bottom }]}>{children}</View>
@@ -44,6 +46,9 @@ const useStyles = createStyles((colors) => ({
   centredFrame: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACING.xl },
   surface: {
     flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.readable,
     backgroundColor: colors.ground,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
@@ -51,7 +56,6 @@ const useStyles = createStyles((colors) => ({
     borderTopWidth: 1,
   },
   dialog: {
-    width: '100%',
     maxWidth: SIZES.dialog,
     marginBottom: SPACING.xxl,
     borderRadius: RADII.sheet,

@@ -1,52 +1,54 @@
-import { createContext, useCallback, useContext, useEffect, useId, useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { Keyboard, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
-import { createStore, useStore } from 'zustand';
+import { FullWindowOverlay } from 'react-native-screens';
+import { addSystemSheetListener } from '../../device/system-sheets';
 import { useColors } from '../../theme/theme';
 
 const ANIMATION_MS = 160;
 
-function createPresentationLock() {
-  return createStore<{ ownerId: string | null }>(() => ({ ownerId: null }));
-}
-
-const PresentationLockContext = createContext(createPresentationLock());
-
-/** iOS ignores a modal that is presented while a sibling is still on screen, so siblings take turns. */
-function usePresentationLock(isRequested: boolean) {
-  const id = useId();
-  const lock = useContext(PresentationLockContext);
-  const ownerId = useStore(lock, (state) => state.ownerId);
-  const releaseLock = useCallback(() => {
-    if (lock.getState().ownerId === id) lock.setState({ ownerId: null });
-  }, [lock, id]);
-
-  useEffect(() => {
-    if (isRequested && lock.getState().ownerId === null) lock.setState({ ownerId: id });
-  }, [isRequested, ownerId, lock, id]);
-  useEffect(() => releaseLock, [releaseLock]);
-  return { isVisible: isRequested && ownerId === id, releaseLock };
-}
-
 export interface ModalWindowProps {
   label: string;
   isOpen: boolean;
-  /** Called for Android's Back button and the browser's Escape key. */
+  /** Called for Android's Back button, VoiceOver's escape gesture and the browser's Escape key. */
   onDismiss: () => void;
   slidesUp: boolean;
   children: ReactNode;
 }
 
-/** A full-screen modal layer with a dimmed backdrop. */
+/**
+ * Replaces the native modal on iOS. UIKit ignores a modal that is presented while another one or a system sheet is on
+ * screen, which would hide an emergency alert, and it leaves a modal on screen that is dismissed below another.
+ */
+function IosOverlay({ onDismiss, children }: Pick<ModalWindowProps, 'onDismiss' | 'children'>) {
+  useEffect(() => addSystemSheetListener(onDismiss), [onDismiss]);
+  return (
+    <FullWindowOverlay>
+      <View collapsable={false} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+        {children}
+      </View>
+    </FullWindowOverlay>
+  );
+}
+
+/** A full-screen modal layer with a dimmed backdrop. The one that opened last is on top. */
 export function ModalWindow({ isOpen, onDismiss, slidesUp, children }: ModalWindowProps) {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
-  const { isVisible, releaseLock } = usePresentationLock(isOpen);
-  const [nestedLock] = useState(createPresentationLock);
-  return (
+  const [isOnScreen, setIsOnScreen] = useState(false);
+  const isIos = Platform.OS === 'ios';
+
+  useLayoutEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
+  if (!isOpen && !isOnScreen) return null;
+  const modal = (
     <Modal
-      isVisible={isVisible}
-      onModalHide={releaseLock}
+      isVisible={isOpen}
+      coverScreen={!isIos}
+      onModalWillShow={() => setIsOnScreen(true)}
+      onModalHide={() => setIsOnScreen(false)}
       onBackButtonPress={onDismiss}
       backdropColor={colors.backdrop}
       backdropOpacity={1}
@@ -61,9 +63,10 @@ export function ModalWindow({ isOpen, onDismiss, slidesUp, children }: ModalWind
       statusBarTranslucent
       style={styles.modal}
     >
-      <PresentationLockContext value={nestedLock}>{children}</PresentationLockContext>
+      {children}
     </Modal>
   );
+  return isIos ? <IosOverlay onDismiss={onDismiss}>{modal}</IosOverlay> : modal;
 }
 
 const styles = StyleSheet.create({ modal: { margin: 0 } });

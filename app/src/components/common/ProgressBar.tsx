@@ -17,6 +17,7 @@ export function ProgressBar({ value, total, label, onGradient, fillColor }: Prog
   const percent = total > 0 ? Math.max(0, Math.min(100, (value / total) * 100)) : 0;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

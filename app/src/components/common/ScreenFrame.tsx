@@ -43,7 +43,7 @@ export interface ScreenLayout {
   columnStyle: ViewStyle;
   scrollProps: Pick<
     ScrollViewProps,
-    'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'tabIndex'
+    'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'refreshControl' | 'removeClippedSubviews' | 'tabIndex'
   >;
 }
 
@@ -77,11 +77,7 @@ export function ScreenFrame(props: ScreenFrameProps & { renderContent: (layout: 
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={frame.y}
-      style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
-    >
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.screen}>
       {isHeaderPinned && headerBlock}
       {renderContent({
         scrollingHeader: isHeaderPinned ? null : headerBlock,
@@ -89,6 +85,8 @@ export function ScreenFrame(props: ScreenFrameProps & { renderContent: (layout: 
         scrollProps: {
           tabIndex: 0,
           keyboardShouldPersistTaps: 'handled',
+          // Android lists clip by default, which takes the focus from a field and closes a sheet that scrolls out of view.
+          removeClippedSubviews: false,
           contentContainerStyle: { paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
           refreshControl: <RefreshControl refreshing={refresh.isRunning} onRefresh={refresh.runAction} />,
         },

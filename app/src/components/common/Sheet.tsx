@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useStrings } from '../../i18n/useStrings';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from './Button';
-import { ConfirmDialogHost, confirmDiscard } from './ConfirmDialog';
+import { confirmDiscard } from './ConfirmDialog';
 import { Row } from './Layout';
 import { ModalSurface } from './ModalSurface';
 import { Text } from './Text';
@@ -40,7 +40,6 @@ export function Sheet({ title, isOpen = true, onClose, hasUnsavedChanges, footer
         {children}
       </ScrollView>
       {footer ? <Row style={styles.footer}>{footer}</Row> : null}
-      {isOpen && <ConfirmDialogHost />}
     </ModalSurface>
   );
 }

@@ -80,6 +80,8 @@ export function TextField(props: TextFieldProps) {
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           multiline={lineCount !== undefined}
+          // iOS keeps the caret above the keyboard only in a field that does not scroll by itself.
+          scrollEnabled={false}
           placeholderTextColor={colors.softText}
           keyboardAppearance={themeName}
           style={[styles.input, styles.withoutOutline, multilineStyle]}
