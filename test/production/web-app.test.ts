@@ -1,39 +1,19 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { DEMO_LOGINS, DEMO_PASSWORD } from '../../dev/demo/logins';
+import { DEV_APP_TEXTS, findDevOnlyTexts } from '../support/dev-only-texts';
 import { useTestServer } from '../support/use-test-server';
 
-const DEV_ONLY_TEXTS = [
-  DEMO_PASSWORD,
-  DEMO_LOGINS.parent.email,
-  'larchlake',
-  'Dev panel',
-  'push.local',
-  'SimulatedBandTray',
-];
 const server = useTestServer({ webAppDirectory: path.resolve('app/dist/web'), trustedProxies: ['127.0.0.2'] });
-
-function readScripts(directory) {
-  const fileNames = readdirSync(directory, { recursive: true }).filter((name) => name.endsWith('.js'));
-  return fileNames.map((name) => readFileSync(path.join(directory, name), 'utf8')).join('\n');
-}
 
 test.each(['app/dist/web', 'server/dist'])(
   'the production bundle in %s holds no stand-in and no demo login',
   (directory) => {
-    const scripts = readScripts(directory);
-
-    expect(
-      [...DEV_ONLY_TEXTS, 'LocalPaymentProvider', '/dev/sign-in'].filter((text) => scripts.includes(text)),
-    ).toEqual([]);
+    expect(findDevOnlyTexts(directory)).toEqual([]);
   },
 );
 
 test('the texts that the production check looks for are in the dev bundle', () => {
-  const scripts = readScripts('dev/dist/web');
-
-  expect(DEV_ONLY_TEXTS.filter((text) => !scripts.includes(text))).toEqual([]);
+  expect(findDevOnlyTexts('dev/dist/web')).toEqual(expect.arrayContaining(DEV_APP_TEXTS));
 });
 
 test('a screen’s URL gets the app under a CSP that allows only its own scripts', async () => {
