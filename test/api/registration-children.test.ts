@@ -1,4 +1,6 @@
+import { emergencyRoutes } from '@bunkbell/core/emergency/routes';
 import { medicalRoutes } from '@bunkbell/core/medical/routes';
+import { messagesRoutes } from '@bunkbell/core/messages/routes';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test } from 'vitest';
@@ -14,6 +16,7 @@ import { useTestServer } from '../support/use-test-server';
 
 const { getChild, listChildren, updateChild, deleteChild, eraseChild, getChildPhoto, setChildPhoto } =
   registrationRoutes;
+const { startEmergency, endEmergency } = emergencyRoutes;
 const server = useTestServer();
 let camp;
 let session;
@@ -29,6 +32,10 @@ async function uploadPhoto(childId) {
     .jpeg()
     .toBuffer();
   return camp.parent.call(setChildPhoto, { id: childId }, { fileName: 'photo.jpg', bytes });
+}
+
+function sendMessage(audience, text) {
+  return camp.coordinator.call(messagesRoutes.sendMessage, { audience, subject: text, body: text });
 }
 
 /** The tables, in every schema, that have a row whose text matches `pattern`. */
@@ -191,6 +198,38 @@ describe('deletion', () => {
     await camp.admin.call(eraseChild, { id });
 
     expect((await camp.parent.call(listChildren, {})).items).toEqual([]);
+  });
+
+  test('erasing removes the child’s name from messages and from the reason for an emergency’s override', async () => {
+    const pastSession = await camp.addSession();
+    const child = await camp.addChild({ session: pastSession, firstName: 'Zephyrine', lastName: 'Marsh (Jr.)' });
+    const { id } = await camp.coordinator.call(startEmergency, { sessionId: pastSession.id, type: 'evacuation' });
+    await camp.coordinator.call(endEmergency, { id, overrideReason: 'Zephyrine is with the nurse' });
+    await sendMessage({ kind: 'family', id: camp.parent.id }, 'Zephyrine’s coat');
+    await sendMessage({ kind: 'all' }, 'Well done, Zephyrine Marsh (Jr.)');
+    await server.db.updateTable('sessions').set({ status: 'closed' }).where('id', '=', pastSession.id).execute();
+
+    await camp.admin.call(eraseChild, { id: child.id });
+
+    expect(await findTablesContaining('Zephyrine')).toEqual([]);
+  });
+
+  test('erasing leaves another child’s first name in a message to all parents', async () => {
+    const child = await camp.addChild({ firstName: 'Theo', lastName: 'Okafor' });
+    const { id } = await sendMessage({ kind: 'all' }, 'Theo Okafor and Theo Marsh won');
+
+    await camp.admin.call(eraseChild, { id: child.id });
+
+    expect((await camp.parent.call(messagesRoutes.getMessage, { id })).body).toBe('[name removed] and Theo Marsh won');
+  });
+
+  test('a parent cannot change a message to all parents by deleting a child named after its words', async () => {
+    const child = await camp.addChild({ firstName: 'Kit', lastName: 'list' });
+    const { id } = await sendMessage({ kind: 'all' }, 'Kit list');
+
+    await camp.parent.call(deleteChild, { id: child.id });
+
+    expect((await camp.parent.call(messagesRoutes.getMessage, { id })).body).toBe('Kit list');
   });
 
   test('an admin cannot erase a camper before their session has closed', async () => {

@@ -6,6 +6,7 @@ import { ForbiddenError, RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
 import { changeStatus } from './change-status';
 import { getChild } from './read-children';
+import { redactChildName } from './redact-name';
 
 /** Holds back new payments, status changes and registrations, then reads the child as they left it. */
 async function lockChild(context: Context, id: string): Promise<Child> {
@@ -28,6 +29,7 @@ async function deleteChildRecords(context: ActorContext, child: Child): Promise<
   await changeStatus(context, undecidedIds, 'cancel');
   await notifyGuardians(context, [{ childId: child.id }]);
   await context.db.updateTable('registrations').set({ consents: '[]' }).where('childId', '=', child.id).execute();
+  await redactChildName(context, child);
   await context.db.deleteFrom('children').where('id', '=', child.id).execute();
 }
 
