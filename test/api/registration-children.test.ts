@@ -52,7 +52,7 @@ async function findTablesContaining(pattern) {
 test('acceptance check 11: a parent who requests another parent’s child by id is denied', async () => {
   const { id } = await camp.addChild({ parent: await camp.addUser(['parent']) });
 
-  expect((await camp.parent.request(getChild, { id })).status).toBe(403);
+  expect((await camp.parent.request(registrationRoutes.getVisibleChild, { id })).status).toBe(403);
 });
 
 test('a parent who is also a coordinator lists only their own children', async () => {

@@ -64,3 +64,21 @@ export const childSchema = z.object({
   createdAt: instantSchema,
 });
 export type Child = z.output<typeof childSchema>;
+
+/** A child as staff see them. */
+export const staffChildSchema = childSchema
+  .omit({ guardians: true, isMedicalComplete: true, registrations: true })
+  // Sent to coordinators and medics only.
+  .partial({ dob: true, gender: true })
+  .extend({
+    /** The place that the child holds in an open or a running session: where they are checked in, or else the first. */
+    stay: registrationSchema
+      .pick({ sessionId: true, status: true, groupId: true, roomId: true })
+      .extend({
+        age: z.number(),
+        hasAllergy: z.boolean(),
+        withheldConsents: z.array(consentRecordSchema.pick({ key: true, text: true })),
+      })
+      .nullable(),
+  });
+export type StaffChild = z.output<typeof staffChildSchema>;

@@ -1,25 +1,12 @@
-import type { PageInput } from '@bunkbell/core/common/paging';
 import type { LateArrival } from '@bunkbell/core/registration/inputs';
 import type { Registration } from '@bunkbell/core/registration/schemas';
 import { countAvailablePlaces } from '@bunkbell/core/sessions/schemas';
-import { isGuardianOf } from '../platform/access/resources';
 import { recordAudit } from '../platform/audit';
 import type { ActorContext, Context } from '../platform/context';
-import { fetchPage } from '../platform/database/queries';
 import { BadInputError, RuleError } from '../platform/errors';
 import { createRegistration } from './create-registration';
 import { registerOnce } from './register-once';
 import { buildNewChild } from './write-children';
-
-export function listParentChildren(context: Context, { id, ...page }: PageInput & { id: string }) {
-  const query = context.db
-    .selectFrom('children')
-    .select(['id', 'firstName', 'lastName', 'dob'])
-    .where(isGuardianOf(id, 'id'))
-    .orderBy('dob')
-    .orderBy('id');
-  return fetchPage(query, page);
-}
 
 async function assertIsInvitedParent(context: Context, userId: string): Promise<void> {
   const user = await context.db

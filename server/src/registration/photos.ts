@@ -1,25 +1,21 @@
 import type { photoRoutes } from '@bunkbell/core/registration/photo-routes';
-import { sql, type SqlBool } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { isGuardianOf } from '../platform/access/resources';
 import type { FileDownload, HandlerInput } from '../platform/area';
 import { runInTransaction, type ActorContext, type Context } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
 import { resizePhoto } from '../platform/images';
 import { notifyGuardians } from '../platform/recipients';
-import { IS_VISIBLE_TO_STAFF } from './read-registrations';
+import { isChildVisible } from './visible-children';
 
 const PHOTO_SIZE_PIXELS = 512;
-
-const IS_CHILD_VISIBLE_TO_STAFF = sql<SqlBool>`
-  exists (select from registrations where child_id = child_photos.child_id and ${IS_VISIBLE_TO_STAFF})`;
 
 export async function getChildPhoto(context: ActorContext, { id }: { id: string }): Promise<FileDownload> {
   const { jpeg } = await context.db
     .selectFrom('childPhotos')
+    .innerJoin('children', 'children.id', 'childPhotos.childId')
     .select('jpeg')
     .where('childId', '=', id)
-    .where((builder) => builder.or([isGuardianOf(context.actor.userId, 'childId'), IS_CHILD_VISIBLE_TO_STAFF]))
+    .where(isChildVisible(context))
     .executeTakeFirstOrThrow(() => new ForbiddenError());
   return { fileName: 'photo.jpg', contentType: 'image/jpeg', bytes: jpeg };
 }

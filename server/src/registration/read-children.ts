@@ -5,7 +5,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { CHILD_BAND_ID } from '../bands/band-conditions';
 import { isGuardianOf } from '../platform/access/resources';
 import type { ActorContext, Context } from '../platform/context';
-import { fetchPage } from '../platform/database/queries';
+import { fetchPage, matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
 import { BALANCE_COLUMNS, selectRegistrations } from './read-registrations';
 
@@ -46,24 +46,38 @@ function listFamilyRegistrations(context: Context, childIds: string[]): Promise<
     .execute();
 }
 
-export async function getChild(context: Context, { id }: { id: string }): Promise<Child> {
-  const child = await selectChildren(context)
-    .where('children.id', '=', id)
-    .executeTakeFirstOrThrow(() => new ForbiddenError());
-  return { ...child, registrations: await listFamilyRegistrations(context, [id]) };
-}
-
-export async function listChildren(context: ActorContext, page: PageInput): Promise<Page<Child>> {
-  const query = selectChildren(context)
-    .where(isGuardianOf(context.actor.userId, 'children.id'))
-    .orderBy('children.dob')
-    .orderBy('children.id');
-  const { items: children, nextCursor } = await fetchPage(query, page);
-  const childIds = children.map((child) => child.id);
-  const registrations = await listFamilyRegistrations(context, childIds);
-  const items = children.map((child) => ({
+/** As their guardians see them, eldest first. */
+export async function loadChildren(context: Context, ids: string[]): Promise<Child[]> {
+  const children = await selectChildren(context)
+    .where('children.id', '=', matchAny(ids))
+    .orderBy('dob')
+    .orderBy('id')
+    .execute();
+  const registrations = await listFamilyRegistrations(context, ids);
+  return children.map((child) => ({
     ...child,
     registrations: registrations.filter((registration) => registration.childId === child.id),
   }));
-  return { items, nextCursor };
+}
+
+export async function getChild(context: Context, { id }: { id: string }): Promise<Child> {
+  const [child] = await loadChildren(context, [id]);
+  if (!child) throw new ForbiddenError();
+  return child;
+}
+
+export function listParentChildren(context: Context, { id, ...page }: PageInput & { id: string }) {
+  const query = context.db
+    .selectFrom('children')
+    .select(['id', 'firstName', 'lastName', 'dob'])
+    .where(isGuardianOf(id, 'id'))
+    .orderBy('dob')
+    .orderBy('id');
+  return fetchPage(query, page);
+}
+
+export async function listChildren(context: ActorContext, page: PageInput): Promise<Page<Child>> {
+  const { items, nextCursor } = await listParentChildren(context, { ...page, id: context.actor.userId });
+  const childIds = items.map(({ id }) => id);
+  return { items: await loadChildren(context, childIds), nextCursor };
 }

@@ -5,14 +5,15 @@ import { acceptRegistration, acceptRegistrations, cancelRegistration, cancelRegi
 import { setConsents } from './consents';
 import { deleteChild, eraseChild } from './delete-child';
 import { exportRegistrations } from './export-registrations';
-import { listParentChildren, registerLateArrival } from './late-arrival';
+import { registerLateArrival } from './late-arrival';
 import { getRegistrationDetail } from './office-detail';
 import { listRegistrations } from './office-list';
 import { getRegistrationSummary } from './office-summary';
 import { deleteChildPhoto, getChildPhoto, setChildPhoto } from './photos';
-import { getChild, listChildren } from './read-children';
+import { getChild, listChildren, listParentChildren } from './read-children';
 import { getVisibleRegistration } from './read-registrations';
 import { submitRegistration } from './submit-registration';
+import { getVisibleChild, listVisibleChildren } from './visible-children';
 import { updateChild } from './write-children';
 
 export const registrationArea = defineArea({
@@ -20,6 +21,8 @@ export const registrationArea = defineArea({
   handlers: {
     listChildren,
     getChild,
+    listVisibleChildren,
+    getVisibleChild,
     updateChild,
     deleteChild,
     eraseChild,
