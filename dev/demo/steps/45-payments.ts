@@ -1,6 +1,6 @@
 import { billingRoutes } from '@bunkbell/core/billing/routes';
 import { countDaysBetween } from '@bunkbell/core/common/dates';
-import { buildBalanceSql } from '@bunkbell/server/billing/charges';
+import { buildBalanceSql } from '@bunkbell/server/billing/balance-columns';
 import { DEMO_SESSION_IDS, type DemoCamp } from '../demo-camp';
 
 const { createPayment, recordManualPayment, createAdjustment, createRefund } = billingRoutes;

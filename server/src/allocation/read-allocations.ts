@@ -3,6 +3,7 @@ import type { Page } from '@bunkbell/core/common/paging';
 import { sql, type SqlBool } from 'kysely';
 import { compareNames } from '../platform/compare-names';
 import type { Context } from '../platform/context';
+import { AGE_AT_SESSION } from '../registration/child-columns';
 
 interface SessionInput {
   sessionId: string;
@@ -50,7 +51,7 @@ function listCampers(context: Context, { sessionId }: SessionInput): Promise<Cam
       'children.lastName',
       'children.photoId',
       'children.gender',
-      sql<number>`date_part('year', age(sessions.start_date::timestamp, children.dob::timestamp))`.as('age'),
+      AGE_AT_SESSION.as('age'),
     ])
     .where('registrations.sessionId', '=', sessionId)
     .where(sql<SqlBool>`holds_place(registrations.status)`)

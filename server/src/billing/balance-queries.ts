@@ -2,7 +2,7 @@ import type { BalanceFacts } from '@bunkbell/core/billing/balance-state';
 import type { BalanceSummary } from '@bunkbell/core/billing/balances';
 import { sql, type Expression } from 'kysely';
 import { getToday, type ActorContext, type Context } from '../platform/context';
-import { buildBalanceSql, buildHasPendingPaymentSql } from './charges';
+import { BALANCE_COLUMNS, buildHasPendingPaymentSql } from './balance-columns';
 
 type LineTotals = Pick<BalanceSummary, 'chargedMinor' | 'paidMinor' | 'balanceMinor' | 'overdueMinor' | 'dueDate'>;
 
@@ -64,11 +64,7 @@ export function loadBalanceSummary(context: ActorContext, registrationId: string
 export function loadBalanceFacts(context: Context, registrationId: string): Promise<BalanceFacts> {
   return context.db
     .selectFrom('registrations')
-    .select([
-      'status',
-      buildBalanceSql('registrations.id').as('balanceMinor'),
-      buildHasPendingPaymentSql('registrations.id').as('hasPendingPayment'),
-    ])
+    .select(['status', ...BALANCE_COLUMNS])
     .where('id', '=', registrationId)
     .executeTakeFirstOrThrow();
 }

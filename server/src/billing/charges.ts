@@ -1,18 +1,8 @@
 import { createPricing, createQuote, type PricedSession, type Pricing } from '@bunkbell/core/billing/quote';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import { getNow, type Context } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { buildHasSiblingSql } from './siblings';
-
-/** SQL expression: the balance of the registration that `registrationIdColumn` names, such as `registrations.id`. */
-export function buildBalanceSql(registrationIdColumn: string): RawBuilder<number> {
-  return sql`(select coalesce(sum(amount_minor), 0) from line_items where registration_id = ${sql.ref(registrationIdColumn)})`;
-}
-
-/** SQL expression: whether that registration has a payment or a refund that is still processing. */
-export function buildHasPendingPaymentSql(registrationIdColumn: string): RawBuilder<boolean> {
-  return sql`exists (select from payments where registration_id = ${sql.ref(registrationIdColumn)} and status = 'pending')`;
-}
 
 /** The pricing of a new registration. Store it in `registrations.pricing`, so that it survives the waitlist. */
 export function priceRegistration(session: PricedSession, extraIds: readonly string[] = []): Pricing {

@@ -7,8 +7,8 @@ import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
 import type { MailContent } from '../platform/mail/render-mail';
 import { notifyGuardians } from '../platform/recipients';
+import { buildHasPendingPaymentSql } from './balance-columns';
 import { selectBalanceSummaries } from './balance-queries';
-import { buildHasPendingPaymentSql } from './charges';
 
 const DAYS_BEFORE_DUE = 7;
 /** Bounds the sweep, and lets a reminder that was held back by a pending payment or an outage follow later. */

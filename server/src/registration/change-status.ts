@@ -5,11 +5,11 @@ import {
   type RegistrationStatus,
   type StatusMove,
 } from '@bunkbell/core/registration/status';
-import { sql } from 'kysely';
 import { addCharges, creditCharges } from '../billing/charges';
 import { assertNoActiveEmergency } from '../emergency/guards';
 import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext, type Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
 import { composeStatusMail } from './status-mail';
@@ -42,7 +42,7 @@ function lockRegistrations(context: Context, registrationIds: string[]) {
       'sessions.startDate',
       'sessions.endDate',
     ])
-    .where('registrations.id', '=', sql<string>`any(${registrationIds})`)
+    .where('registrations.id', '=', matchAny(registrationIds))
     .orderBy('registrations.id')
     .forNoKeyUpdate('registrations')
     .execute();

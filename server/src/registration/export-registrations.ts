@@ -1,4 +1,4 @@
-import { getCurrencyDecimals } from '@bunkbell/core/billing/money';
+import { getMinorUnitsPerMajor } from '@bunkbell/core/billing/money';
 import type { RegistrationFilter, RegistrationRow } from '@bunkbell/core/registration/office-schemas';
 import type { Child, ConsentRecord } from '@bunkbell/core/registration/schemas';
 import { capitalize, lowerCase } from 'es-toolkit';
@@ -28,7 +28,7 @@ const COMMON_COLUMNS: ExportColumns = {
   'Parent name': ({ parent }) => parent.name,
   'Parent email': ({ parent }) => parent.email,
   'Parent phone': ({ parent }) => formatPhoneCell(parent.phone),
-  Balance: ({ balanceMinor }, currency) => balanceMinor / 10 ** getCurrencyDecimals(currency),
+  Balance: ({ balanceMinor }, currency) => balanceMinor / getMinorUnitsPerMajor(currency),
 };
 
 const CARE_COLUMNS: ExportColumns = {

@@ -1,8 +1,8 @@
 import { getErasureRefusal } from '@bunkbell/core/registration/deletion';
 import type { RegistrationDetail, RegistrationRow } from '@bunkbell/core/registration/office-schemas';
 import type { ConsentRecord } from '@bunkbell/core/registration/schemas';
-import { sql } from 'kysely';
 import type { ActorContext, Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
 import { getSession } from '../sessions/read-sessions';
 import { maySeeCareDetails, selectRegistrationRows } from './office-list';
@@ -26,7 +26,7 @@ async function addAuthorNames(context: Context, consents: ConsentRecord[]) {
   const authors = await context.db
     .selectFrom('users')
     .select(['id', 'name'])
-    .where('id', '=', sql<string>`any(${consents.map((consent) => consent.byUserId)})`)
+    .where('id', '=', matchAny(consents.map((consent) => consent.byUserId)))
     .execute();
   const namesById = new Map(authors.map(({ id, name }) => [id, name]));
   return consents.map((consent) => ({ ...consent, byUserName: namesById.get(consent.byUserId) ?? '' }));

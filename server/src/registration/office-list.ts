@@ -3,11 +3,11 @@ import type { RegistrationFilter, RegistrationRow } from '@bunkbell/core/registr
 import type { Registration } from '@bunkbell/core/registration/schemas';
 import { sql, type SqlBool } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
-import { buildBalanceSql } from '../billing/charges';
+import { BALANCE_COLUMNS, buildBalanceSql } from '../billing/balance-columns';
 import type { ActorContext } from '../platform/context';
 import { fetchPage, matchesSearch } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
-import { BALANCE_COLUMNS } from './read-registrations';
+import { AGE_AT_SESSION } from './child-columns';
 
 export const IS_MEDICAL_MISSING = sql<SqlBool>`
   (holds_place(registrations.status) and medical_profiles.is_complete is not true)`;
@@ -42,7 +42,7 @@ export function selectRegistrationRows(context: ActorContext) {
         email: ref('users.email'),
         phone: ref('users.phone'),
       }).as('parent'),
-      sql<number>`extract(year from age(sessions.start_date, children.dob))`.as('age'),
+      AGE_AT_SESSION.as('age'),
       sql<boolean | null>`case when ${showsCare} then medical_profiles.is_complete is true end`.as('isMedicalComplete'),
       ...BALANCE_COLUMNS,
     ])

@@ -1,7 +1,7 @@
 import type { RegistrationSummary } from '@bunkbell/core/registration/office-schemas';
 import { sumBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { buildBalanceSql } from '../billing/charges';
+import { buildBalanceSql } from '../billing/balance-columns';
 import type { ActorContext } from '../platform/context';
 import { getSession } from '../sessions/read-sessions';
 import { IS_MEDICAL_MISSING, maySeeCareDetails } from './office-list';

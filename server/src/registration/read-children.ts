@@ -3,11 +3,12 @@ import type { Child, FamilyRegistration } from '@bunkbell/core/registration/sche
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { CHILD_BAND_ID } from '../bands/band-conditions';
+import { BALANCE_COLUMNS } from '../billing/balance-columns';
 import { isGuardianOf } from '../platform/access/resources';
 import type { ActorContext, Context } from '../platform/context';
 import { fetchPage, matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
-import { BALANCE_COLUMNS, selectRegistrations } from './read-registrations';
+import { selectRegistrations } from './read-registrations';
 
 function selectChildren(context: Context) {
   return context.db
@@ -40,7 +41,7 @@ function listFamilyRegistrations(context: Context, childIds: string[]): Promise<
       'rooms.name as roomName',
       ...BALANCE_COLUMNS,
     ])
-    .where('registrations.childId', '=', sql<string>`any(${childIds})`)
+    .where('registrations.childId', '=', matchAny(childIds))
     .orderBy('sessions.startDate')
     .orderBy('registrations.sequenceNumber')
     .execute();

@@ -1,7 +1,6 @@
 import { hasAnyRole, OFFICE_ROLES } from '@bunkbell/core/accounts/roles';
 import type { Registration } from '@bunkbell/core/registration/schemas';
 import { sql, type SqlBool } from 'kysely';
-import { buildBalanceSql, buildHasPendingPaymentSql } from '../billing/charges';
 import { isGuardianOf } from '../platform/access/resources';
 import type { ActorContext, Context } from '../platform/context';
 import { ForbiddenError } from '../platform/errors';
@@ -12,11 +11,6 @@ export const WAITLIST_POSITION = sql<number | null>`
     where earlier.session_id = registrations.session_id and earlier.status = 'waitlisted'
       and earlier.sequence_number < registrations.sequence_number
   ) end`.as('waitlistPosition');
-
-export const BALANCE_COLUMNS = [
-  buildBalanceSql('registrations.id').as('balanceMinor'),
-  buildHasPendingPaymentSql('registrations.id').as('hasPendingPayment'),
-] as const;
 
 export function selectRegistrations(context: Context) {
   return context.db

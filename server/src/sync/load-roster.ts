@@ -7,6 +7,7 @@ import { loadBandsRoster } from '../bands/sync';
 import { loadMedicalRoster } from '../medical/sync';
 import type { ActorContext } from '../platform/context';
 import { toInstant } from '../platform/zoned-time';
+import { HAS_ALLERGY, WITHHELD_CONSENTS } from '../registration/child-columns';
 import { getSession } from '../sessions/read-sessions';
 import type { RosterSession } from './fact-store';
 
@@ -17,9 +18,7 @@ async function loadChildren({ db, actor }: ActorContext, session: RosterSession)
     .select(['children.id', 'firstName', 'lastName', 'dob', 'photoId', 'emergencyContacts', 'collectors'])
     .select(['registrations.id as registrationId', 'status', 'groupId', 'roomId'])
     .select([
-      sql<boolean>`coalesce((select has_allergy from medical_profiles where child_id = children.id), false)`.as(
-        'hasAllergy',
-      ),
+      HAS_ALLERGY.as('hasAllergy'),
       sql<string | null>`(
         select max(at) from status_changes
         where child_id = children.id and registration_id = registrations.id and status = 'checkedIn'
@@ -29,9 +28,7 @@ async function loadChildren({ db, actor }: ActorContext, session: RosterSession)
         from guardians join users on users.id = guardians.user_id
         where guardians.child_id = children.id and users.removed_at is null
       )`.as('guardians'),
-      sql<RosterChild['withheldConsents']>`jsonb_path_query_array(consents, '$[*] ? (@.granted == false)')`.as(
-        'withheldConsents',
-      ),
+      WITHHELD_CONSENTS.as('withheldConsents'),
     ])
     .where('sessionId', '=', session.id)
     .where('status', 'in', ROSTER_STATUSES)
