@@ -28,9 +28,14 @@ function isOrderInForce(order: MedicationOrder, { missedAt }: DoseWindow): boole
   return order.endedAt === null || missedAt <= order.endedAt;
 }
 
+/** The first check-in that was not undone. */
+function findArrivalTime(history: StatusChange[]): string | undefined {
+  return history.find(({ status }, index) => status === 'checkedIn' && history[index + 1]?.status !== 'accepted')?.at;
+}
+
 /** Whether the child had gone home, or was still on the way. `history` is oldest first. */
 function isChildAway(order: MedicationOrder, history: StatusChange[], { dueAt, missedAt }: DoseWindow): boolean {
-  const arrivedAt = history.find(({ status }) => status === 'checkedIn')?.at;
+  const arrivedAt = findArrivalTime(history);
   if (arrivedAt && order.createdAt <= missedAt && missedAt <= arrivedAt) return true;
   const lastChange = history.findLast(({ at }) => at < missedAt);
   return lastChange?.status === 'checkedOut' && lastChange.at <= dueAt;
