@@ -1,3 +1,4 @@
+import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { arrivalsRoutes } from '@bunkbell/core/arrivals/routes';
 import { beforeEach, expect, test } from 'vitest';
 import { createMedicalCamp } from '../support/medical-camp';
@@ -20,4 +21,14 @@ test('a dose that fell due between an undone check-in and the real one is not mi
   await camp.staff.call(arrivalsRoutes.checkIn, { id });
 
   expect(await camp.listDoses()).toEqual([]);
+});
+
+test('the time zone cannot change while a session has recorded doses, which would fall due again', async () => {
+  camp.setTime('08:10');
+  await camp.uploadDose(await camp.addOrder());
+
+  const response = await camp.admin.request(accountsRoutes.updateOrganisation, { timezone: 'Atlantic/Azores' });
+
+  expect(await camp.listDoses()).toMatchObject([{ state: 'given' }]);
+  expect(response).toMatchObject({ status: 409, body: { code: 'timezone_locked' } });
 });

@@ -84,6 +84,20 @@ async function assertCurrencyChangeAllowed(context: ActorContext, currency: stri
   }
 }
 
+/** A dose record names its due instant. In another time zone, the same dose would be listed again without a record. */
+async function assertTimeZoneChangeAllowed(context: ActorContext): Promise<void> {
+  const session = await context.db
+    .selectFrom('sessions')
+    .select('name')
+    .where('orgId', '=', context.actor.orgId)
+    .where('status', '<>', 'closed')
+    .where(sql<boolean>`exists (select from dose_records where session_id = sessions.id)`)
+    .executeTakeFirst();
+  if (!session) return;
+  const message = `Medication is being given in ${session.name}. The time zone can change once that session is closed.`;
+  throw new RuleError('timezone_locked', message, { timezone: message });
+}
+
 export function updateOrganisation(
   outerContext: ActorContext,
   changes: HandlerInput<typeof accountsRoutes.updateOrganisation>,
@@ -95,6 +109,7 @@ export function updateOrganisation(
       await context.db.selectFrom('organisations').select('id').where('id', '=', orgId).forUpdate().execute();
       await assertCurrencyChangeAllowed(context, changes.currency);
     }
+    if (changes.timezone && changes.timezone !== context.actor.timezone) await assertTimeZoneChangeAllowed(context);
     const organisation = await getOrganisation(context, orgId);
     const changedFields = (Object.keys(changes) as (keyof typeof changes)[]).filter(
       (key) => changes[key] !== organisation[key],
