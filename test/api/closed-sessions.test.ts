@@ -16,7 +16,7 @@ beforeEach(async () => {
 });
 
 describe('once a session is closed', () => {
-  test.each(['getEmergencyReport', 'getEmergencyReportPdf', 'getMusterSheet'])(
+  test.each(['getEmergency', 'getEmergencyReport', 'getEmergencyReportPdf', 'getMusterSheet'])(
     'staff cannot read its children through %s',
     async (routeName) => {
       const route = emergencyRoutes[routeName];

@@ -1,9 +1,10 @@
 import { deriveBoard, listRollCallIds, type BoardFacts } from '@bunkbell/core/emergency/board';
 import { findBoardEmergency, isOngoing } from '@bunkbell/core/emergency/emergency';
 import type { BoardSummary } from '@bunkbell/core/emergency/report';
-import type { Context } from '../platform/context';
+import type { ActorContext, Context } from '../platform/context';
 import { matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
+import { getReadableSession } from '../sessions/visibility';
 import { selectEmergencies, selectMarkWithdrawals } from './read-emergencies';
 
 export async function loadBoardFacts(context: Context, sessionId: string, rollCallIds: string[]) {
@@ -25,19 +26,20 @@ export async function loadBoardFacts(context: Context, sessionId: string, rollCa
 }
 
 /** The board that shows the roll call `id`, with the facts that it was derived from. */
-export async function loadBoard(context: Context, id: string) {
+export async function loadBoard(context: ActorContext, id: string) {
   const emergencies = await selectEmergencies(context)
     .where('sessionId', '=', context.db.selectFrom('emergencies').select('sessionId').where('id', '=', id))
     .execute();
   const emergency = findBoardEmergency(emergencies, id);
   if (!emergency) throw new ForbiddenError();
+  const session = await getReadableSession(context, emergency.sessionId);
   const facts = await loadBoardFacts(context, emergency.sessionId, listRollCallIds(emergency.id, emergencies));
   const checkedInChildIds = isOngoing(emergency) ? facts.checkedInChildIds : [];
   const board = deriveBoard(emergency.id, { ...facts, emergencies, checkedInChildIds });
   const summary: BoardSummary = { ...emergency, rollCallId: emergency.id, counts: board.counts };
-  return { ...facts, emergencies, board, summary };
+  return { ...facts, session, emergencies, board, summary };
 }
 
-export async function getEmergency(context: Context, { id }: { id: string }): Promise<BoardSummary> {
+export async function getEmergency(context: ActorContext, { id }: { id: string }): Promise<BoardSummary> {
   return (await loadBoard(context, id)).summary;
 }

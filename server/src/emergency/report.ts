@@ -5,7 +5,6 @@ import { getFullName } from '@bunkbell/core/registration/child';
 import { sortBy } from 'es-toolkit';
 import type { ActorContext, Context } from '../platform/context';
 import { matchAny } from '../platform/database/queries';
-import { getReadableSession } from '../sessions/visibility';
 import { loadBoard } from './read-board';
 import { selectEmergencyActions } from './read-emergencies';
 import { buildTimeline } from './timeline';
@@ -28,13 +27,12 @@ function listChildren(context: Context, sessionId: string, childIds: string[]) {
 
 export async function getEmergencyReport(context: ActorContext, { id }: { id: string }): Promise<EmergencyReport> {
   const loadedBoard = await loadBoard(context, id);
-  const { summary, board, emergencies, marks, withdrawals } = loadedBoard;
+  const { session, summary, board, emergencies, marks, withdrawals } = loadedBoard;
   const userIds = new Set([
     ...emergencies.flatMap(({ startedBy, endedBy }) => [startedBy, endedBy]),
     ...[...marks, ...withdrawals].map(({ byUserId }) => byUserId),
   ]);
-  const [session, actions, users, children] = await Promise.all([
-    getReadableSession(context, summary.sessionId),
+  const [actions, users, children] = await Promise.all([
     selectEmergencyActions(context).where('emergencyId', '=', summary.id).execute(),
     context.db
       .selectFrom('users')
