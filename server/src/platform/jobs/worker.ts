@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit';
 import { Logger, parseCronItems, run, runOnce, type Runner, type RunnerOptions, type TaskList } from 'graphile-worker';
 import { mergeAreaSection, type Area } from '../area';
 import type { Context } from '../context';
@@ -6,13 +7,18 @@ import { sendPushJob } from '../push';
 import { JOB_PRIORITIES, type Job } from './queue';
 
 const WORKER_CONCURRENCY = 5;
+const BUSY_DELAY_MS = 500;
 
 function createWorkerOptions(context: Context, areas: Area[]): RunnerOptions {
   const taskList: TaskList = {};
   const jobs: Job<never>[] = [deliverMailJob, sendPushJob, ...areas.flatMap((area) => area.jobs ?? [])];
   for (const job of jobs) {
-    taskList[job.name] = (payload, helpers) =>
-      job.run(context, payload as never, { isLast: helpers.job.attempts >= helpers.job.max_attempts });
+    taskList[job.name] = async (payload, { job: { priority, attempts, max_attempts } }) => {
+      // While requests queue for connections, jobs that are not urgent slow down to let them through.
+      if (priority > JOB_PRIORITIES.urgent && context.pool.waitingCount > WORKER_CONCURRENCY)
+        await delay(BUSY_DELAY_MS);
+      await job.run(context, payload as never, { isLast: attempts >= max_attempts });
+    };
   }
   for (const [name, runSweep] of Object.entries(mergeAreaSection(areas, 'sweeps')))
     taskList[name] = () => runSweep(context);
