@@ -1,7 +1,8 @@
 import { billingRoutes } from '@bunkbell/core/billing/routes';
+import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import { addCharges } from '@bunkbell/server/billing/charges';
 import { randomUUID } from 'node:crypto';
-import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createBilledCamp } from '../support/billing';
 import { useTestServer } from '../support/use-test-server';
 
@@ -173,4 +174,40 @@ test('a family’s total does not set one child’s credit against another’s d
   const familyBalance = await camp.parent.call(billingRoutes.getFamilyBalance, {});
 
   expect(familyBalance).toMatchObject({ owedMinor: 30_000, dueDate: camp.session.startDate });
+});
+
+describe('after the child is deleted', () => {
+  let camp;
+
+  beforeEach(async () => {
+    camp = await createBilledCamp(server);
+    const { registrationId } = camp;
+    await camp.parent.call(registrationRoutes.cancelRegistration, { id: registrationId });
+    await camp.admin.call(billingRoutes.createAdjustment, {
+      registrationId,
+      kind: 'extra',
+      amountMinor: 5000,
+      reason: 'Late notice',
+    });
+    await camp.parent.call(registrationRoutes.deleteChild, { id: camp.child.id });
+  });
+
+  test('the parent still sees what they owe', async () => {
+    expect(await camp.parent.call(billingRoutes.getFamilyBalance, {})).toMatchObject({
+      owedMinor: 5000,
+      items: [{ child: null }],
+    });
+  });
+
+  test('the parent can pay it, and is mailed the receipt', async () => {
+    await camp.createPayment(5000);
+
+    expect(await camp.listMailSubjects()).toEqual(['Receipt 1001: £50.00 received']);
+  });
+
+  test('another parent cannot read the balance', async () => {
+    const otherParent = await camp.addUser(['parent']);
+
+    expect((await otherParent.request(billingRoutes.getBalance, { id: camp.registrationId })).status).toBe(403);
+  });
 });

@@ -1,7 +1,9 @@
 import { formatMoney } from '@bunkbell/core/billing/money';
-import { runInTransaction } from '../platform/context';
+import { runInTransaction, type Context } from '../platform/context';
 import type { Job } from '../platform/jobs/queue';
+import { queueMails } from '../platform/mail/queue-mail';
 import type { MailContent } from '../platform/mail/render-mail';
+import { publishEvent } from '../platform/realtime/publish';
 import { notifyGuardians } from '../platform/recipients';
 import { loadPayment, type PaymentRecord } from './read-payments';
 import { listReceiptRows } from './receipts';
@@ -31,6 +33,14 @@ function composeFailureMail(payment: PaymentRecord): MailContent | undefined {
   };
 }
 
+async function notifyFamily(context: Context, payment: PaymentRecord, content: MailContent | undefined): Promise<void> {
+  const { orgId, childId, formerParentId: userId } = payment;
+  if (childId) return notifyGuardians(context, [{ childId, content }]);
+  if (!userId) return;
+  publishEvent(context, { orgId, userIds: [userId] }, { type: 'data.changed' });
+  if (content) await queueMails(context, [{ userId, content }]);
+}
+
 export type PaymentOutcome = 'completed' | 'failed';
 
 /** A job, because the receipt number is assigned only as the settling transaction ends. */
@@ -38,9 +48,7 @@ export const notifyPaymentOutcomeJob: Job<{ paymentId: string; outcome: PaymentO
   name: 'notifyPaymentOutcome',
   async run(outerContext, { paymentId, outcome }) {
     const payment = await loadPayment(outerContext, paymentId);
-    const { childId } = payment;
-    if (!childId) return;
     const content = outcome === 'failed' ? composeFailureMail(payment) : composeReceiptMail(payment);
-    await runInTransaction(outerContext, (context) => notifyGuardians(context, [{ childId, content }]));
+    await runInTransaction(outerContext, (context) => notifyFamily(context, payment, content));
   },
 };

@@ -2,7 +2,7 @@ import type { Balance, FamilyBalance } from '@bunkbell/core/billing/balances';
 import type { PaymentDetail } from '@bunkbell/core/billing/payments';
 import { sumBy } from 'es-toolkit';
 import { sql, type SqlBool } from 'kysely';
-import { isGuardianOf } from '../platform/access/resources';
+import { isFamilyRegistration } from '../platform/access/resources';
 import { getToday, type ActorContext } from '../platform/context';
 import { loadBalanceSummary, selectBalanceSummaries, selectLineItems } from './balance-queries';
 import { refreshPendingPayment } from './provider-sync';
@@ -38,7 +38,8 @@ export async function getBalance(context: ActorContext, { id }: { id: string }):
 
 export async function getFamilyBalance(context: ActorContext): Promise<FamilyBalance> {
   const items = await selectBalanceSummaries(context, getToday(context))
-    .where(isGuardianOf(context.actor.userId, 'registrations.childId'))
+    .where(isFamilyRegistration(context.actor.userId, 'registrations.id'))
+    .where(sql<SqlBool>`(child_id is not null or balance_minor <> 0)`)
     .where(
       sql<SqlBool>`(status <> 'cancelled' or exists (select from line_items where registration_id = registrations.id))`,
     )

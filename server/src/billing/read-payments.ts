@@ -24,6 +24,7 @@ function selectPaymentDetails(context: Context) {
       .selectAll('payments')
       .select([
         'registrations.childId',
+        'registrations.formerParentId',
         'organisations.currency',
         'organisations.timezone',
         'sessions.name as sessionName',

@@ -1,6 +1,5 @@
 import { billingRoutes } from '@bunkbell/core/billing/routes';
-import { sql } from 'kysely';
-import { isGuardianOf } from '../platform/access/resources';
+import { isFamilyRegistration } from '../platform/access/resources';
 import { defineArea } from '../platform/area';
 import { createAdjustment } from './create-adjustment';
 import { createPayment, recordManualPayment } from './create-payment';
@@ -48,8 +47,7 @@ export const billingArea = defineArea({
   resources: {
     payment: {
       table: 'payments',
-      buildFamilyCondition: (userId) =>
-        sql`registration_id in (select id from registrations where ${isGuardianOf(userId, 'childId')})`,
+      buildFamilyCondition: (userId) => isFamilyRegistration(userId, 'registrationId'),
     },
   },
   jobs: [notifyPaymentOutcomeJob],

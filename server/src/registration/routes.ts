@@ -1,5 +1,5 @@
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
-import { isGuardianOf } from '../platform/access/resources';
+import { isFamilyRegistration, isGuardianOf } from '../platform/access/resources';
 import { defineArea } from '../platform/area';
 import { acceptRegistration, acceptRegistrations, cancelRegistration, cancelRegistrations } from './accept-and-cancel';
 import { setConsents } from './consents';
@@ -45,7 +45,7 @@ export const registrationArea = defineArea({
   },
   resources: {
     child: { table: 'children', buildFamilyCondition: (userId) => isGuardianOf(userId, 'id') },
-    registration: { table: 'registrations', buildFamilyCondition: (userId) => isGuardianOf(userId, 'childId') },
+    registration: { table: 'registrations', buildFamilyCondition: (userId) => isFamilyRegistration(userId, 'id') },
   },
   constraintErrors: {
     registrations_one_live: {

@@ -15,3 +15,11 @@ export interface Resource {
 export function isGuardianOf(userId: string, childIdColumn: string): Expression<SqlBool> {
   return sql`${sql.ref(childIdColumn)} in (select child_id from guardians where user_id = ${userId})`;
 }
+
+/** SQL condition: the registration that `idColumn` names is that of a child of `userId`, or of one since deleted. */
+export function isFamilyRegistration(userId: string, idColumn: string): Expression<SqlBool> {
+  return sql`${sql.ref(idColumn)} in (
+    select id from registrations where ${isGuardianOf(userId, 'childId')}
+    union all select id from registrations where former_parent_id = ${userId}
+  )`;
+}

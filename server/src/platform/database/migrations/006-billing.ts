@@ -75,6 +75,7 @@ for each row execute function reject_line_item_change();
 
 -- Money records outlive a deleted child. They keep whose money it is, and lose the free text that may name the child.
 alter table registrations add column former_parent_id uuid references users;
+create index on registrations (former_parent_id) where former_parent_id is not null;
 
 create function detach_billing_records() returns trigger language plpgsql as $$
 declare
