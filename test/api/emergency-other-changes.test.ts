@@ -2,7 +2,9 @@ import { arrivalsRoutes } from '@bunkbell/core/arrivals/routes';
 import { billingRoutes } from '@bunkbell/core/billing/routes';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import { sessionsRoutes } from '@bunkbell/core/sessions/routes';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { syncRoutes } from '@bunkbell/core/sync/routes';
+import { FACT_STORES } from '@bunkbell/server/sync/fact-stores';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { createEmergencyCamp } from '../support/emergency-camp';
 import { useTestServer } from '../support/use-test-server';
 
@@ -64,4 +66,25 @@ test('a draft session cannot be deleted during its drill', async () => {
   await camp.startEmergency({ sessionId: id, isDrill: true });
 
   expect(await camp.coordinator.request(sessionsRoutes.deleteSession, { id })).toMatchObject(REFUSAL);
+});
+
+test('a pull that overlaps an upload never has a withdrawn safe mark without its withdrawal', async () => {
+  const pullChanges = (cursor) => camp.medic.call(syncRoutes.getChanges, { sessionId: camp.session.id, cursor });
+  const { cursor } = await pullChanges();
+  await camp.markSafe(emergency, [await camp.addChild({ session: camp.session })]);
+  const mark = camp.buildMark(emergency, camp.children[0]);
+  const { selectFacts } = FACT_STORES.rollMarks;
+  vi.spyOn(FACT_STORES.rollMarks, 'selectFacts').mockImplementationOnce((context) => ({
+    where: (condition) => ({
+      async execute() {
+        await camp.uploadRecords(camp.staff, { rollMarks: [mark], markWithdrawals: [camp.buildWithdrawal(mark)] });
+        return selectFacts(context).where(condition).execute();
+      },
+    }),
+  }));
+
+  const { rollMarks, markWithdrawals } = await pullChanges(cursor);
+
+  expect(rollMarks.map(({ id }) => id)).toContain(mark.id);
+  expect(markWithdrawals).toMatchObject([{ markIds: [mark.id] }]);
 });

@@ -72,7 +72,10 @@ export async function getChanges(context: ActorContext, input: HandlerInput<type
   // A cursor ahead of the database was issued before a restore from backup.
   const cursor = claimedCursor && BigInt(claimedCursor.xid) <= BigInt(state.nextXid) ? claimedCursor : undefined;
   const factsByKind: Record<string, unknown[]> = {};
-  for (const name of kindNames.filter((_name, index) => !cursor || state.changeFlags[index])) {
+  for (const [index, name] of kindNames.entries()) {
+    // A mark may be newer than `changeFlags`, and must not arrive without a withdrawal that was stored before it.
+    const mayHaveChanged = state.changeFlags[index] || (name === 'markWithdrawals' && 'rollMarks' in factsByKind);
+    if (cursor && !mayHaveChanged) continue;
     factsByKind[name] = await loadFacts(context, name, sessionId, cursor?.xid);
   }
   const hasRosterChanged = cursor?.rosterVersion !== state.rosterVersion;
