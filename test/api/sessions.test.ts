@@ -1,3 +1,4 @@
+import { operationsRoutes } from '@bunkbell/core/operations/routes';
 import { sessionsRoutes } from '@bunkbell/core/sessions/routes';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
@@ -90,4 +91,14 @@ test('only a draft session can be deleted', async () => {
   const { id } = await camp.addSession({ status: 'open' });
 
   expect((await camp.coordinator.request(deleteSession, { id })).body.code).toBe('session_not_draft');
+});
+
+test('the audit log tells a change of status from an edit', async () => {
+  const { id } = await camp.addSession({ status: 'open' });
+  await camp.coordinator.call(sessionsRoutes.updateSession, { id, status: 'open', name: 'Sailing' });
+  await camp.coordinator.call(sessionsRoutes.updateSession, { id, status: 'running' });
+
+  const { items } = await camp.admin.call(operationsRoutes.listAuditEntries, {});
+
+  expect(items.map(({ event }) => event)).toEqual(['started', 'updated']);
 });

@@ -10,6 +10,8 @@ import { runInTransaction, type ActorContext, type Context } from '../platform/c
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { getSession, selectSessions } from './read-sessions';
 
+const STATUS_AUDIT_VERBS = { draft: 'returnedToDraft', open: 'opened', running: 'started', closed: 'closed' };
+
 /** The settings of session `sourceId` that its form does not show, with the due date shifted to `startDate`. */
 async function getCopiedSettings(context: Context, sourceId: string, startDate: string) {
   const source = await getSession(context, { id: sourceId });
@@ -95,11 +97,9 @@ export function updateSession(
       .set({ ...fields, consents: JSON.stringify(fields.consents) })
       .where('id', '=', id)
       .execute();
-    await recordAudit(context, {
-      action: 'session.updated',
-      subjectId: id,
-      details: { status: changes.status ?? session.status },
-    });
+    const { status = session.status } = changes;
+    const verb = status === session.status ? 'updated' : STATUS_AUDIT_VERBS[status];
+    await recordAudit(context, { action: `session.${verb}`, subjectId: id });
     return getSession(context, { id });
   });
 }
