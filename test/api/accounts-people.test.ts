@@ -273,7 +273,7 @@ describe('organisation settings', () => {
     const session = await camp.addSession({ status: 'draft', feeMinor: 100 });
 
     expect(await camp.admin.call(getSetup, {})).toMatchObject({
-      completedSteps: ['session', 'fees', 'families'],
+      completedSteps: ['session', 'fees', 'team', 'families'],
       firstSessionId: session.id,
     });
   });

@@ -43,6 +43,7 @@ test('an admin invites a parent, who pastes the link and joins', async ({ server
   await getButton(adminPage, 'Invite people').click();
   await getField(adminPage, 'Name').fill('Nadia Haddad');
   await getField(adminPage, 'Email').fill(email);
+  await adminPage.getByRole('checkbox', { name: /^Parent/ }).check();
   await getButton(adminPage, 'Send invite').click();
 
   const page = await openApp(undefined, '');

@@ -15,7 +15,7 @@ test('acceptance check 6: bands that one staff member scans turn safe on another
   for (const staffPage of [page, otherPage]) await getButton(staffPage, 'I’m responding').click();
   await expect(getField(otherPage, '0 safe, 3 unaccounted of 3')).toBeVisible();
 
-  await getButton(page, 'Scan bands').click();
+  await getButton(page, 'Scan band').click();
   for (const child of children.slice(0, 2)) await tapSimulatedBand(page, child.name);
 
   await expect(getField(otherPage, '2 safe, 1 unaccounted of 3')).toBeVisible();

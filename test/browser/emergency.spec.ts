@@ -65,7 +65,7 @@ test('acceptance check 7: End is blocked until an override reason is entered', a
   await camp.markSafe(board, [camp.children[0]]);
   const page = await openApp(camp.coordinator);
   await expectCounts(page, 1, 2);
-  await getButton(page, 'End').click();
+  await getButton(page, 'End emergency').click();
   await getButton(page, 'End anyway').click();
   await expect(getVisibleText(page, 'Give a reason, or keep looking')).toBeVisible();
 

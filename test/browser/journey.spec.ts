@@ -110,7 +110,7 @@ test('one child goes from invite to safe in a new organisation', async ({ server
     await getButton(staff, 'I’m responding').click();
     await getButton(staff, 'Mark safe: Theo Okafor').click();
     await expect(getField(coordinator, '1 safe, 0 unaccounted of 1')).toBeVisible();
-    for (const label of ['End', 'End emergency']) await getButton(coordinator, label).click();
+    for (const scope of [coordinator, coordinator.getByRole('dialog')]) await getButton(scope, 'End emergency').click();
     await expect(staff.getByRole('heading', { name: /All clear/ })).toBeVisible();
   });
 });

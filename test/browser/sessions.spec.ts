@@ -1,4 +1,13 @@
 import { expect, getButton, getField, getVisibleText, test } from '../support/browser-test';
+import { WIDE_VIEWPORT } from '../support/chromium';
+
+test('the sidebar opens Sessions from a tab', async ({ camp, openApp }) => {
+  const page = await openApp(camp.admin, '/account', { viewport: WIDE_VIEWPORT });
+
+  await getButton(page.getByRole('navigation'), 'Sessions').click();
+
+  await expect(page.getByRole('heading', { name: 'Sessions' })).toBeVisible();
+});
 
 test('a coordinator creates a session and opens it for registration', async ({ camp, openApp }) => {
   const page = await openApp(camp.coordinator, '/sessions/new');
@@ -9,7 +18,7 @@ test('a coordinator creates a session and opens it for registration', async ({ c
   await getButton(page, 'Create session').click();
 
   await getButton(page, 'Open registration').click();
-  await getButton(page, 'Change status').click();
+  await getButton(page, 'Open it for free').click();
 
   await expect(getVisibleText(page, 'Families can register and pay.')).toBeVisible();
 });

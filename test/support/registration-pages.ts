@@ -21,7 +21,7 @@ export async function tickRequiredConsents(page) {
 /** Presses the form's main button, from step `firstStepNumber` until it shows `lastStepNumber`. */
 export async function advanceSteps(page, firstStepNumber, lastStepNumber) {
   for (let stepNumber = firstStepNumber + 1; stepNumber <= lastStepNumber; stepNumber += 1) {
-    await getButton(page, /^(Continue|Finish this later)$/).click();
+    await getButton(page, /^(Continue|Answer later)$/).click();
     await expect(getVisibleText(page, `Step ${stepNumber} of 6`)).toBeVisible();
   }
 }

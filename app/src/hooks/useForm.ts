@@ -4,7 +4,7 @@ import { t } from 'i18next';
 import { useRef, useState } from 'react';
 import type * as z from 'zod';
 import { ApiError, UserFacingError } from '../api/api-error';
-import { showErrorToast } from '../components/common/toast';
+import { hideErrorToast, showErrorToast } from '../components/common/toast';
 
 /** Every dotted path into `Values`, such as `contacts.0.phone`. */
 export type FieldPath<Values> = Values extends readonly (infer Item)[]
@@ -80,6 +80,7 @@ export function useForm<Values extends object, Schema extends z.ZodType>(
     setAreErrorsVisible(hasErrors);
     setServerErrors({});
     if (hasErrors) showErrorToast(new UserFacingError(t('errors.checkFields')));
+    else hideErrorToast();
     try {
       await formik.submitForm();
     } catch (error) {

@@ -20,6 +20,9 @@ export function useOfficeSession() {
   const { data: sessions, error, refetch } = useSessions();
   const selectedId = usePreferencesStore((preferences) => preferences.officeSessionId);
   const session =
-    sessions?.find(({ id }) => id === selectedId) ?? sessions?.find(({ status }) => status === 'open') ?? sessions?.[0];
+    sessions?.find(({ id }) => id === selectedId) ??
+    sessions?.find(({ status }) => status === 'open') ??
+    sessions?.find(({ status }) => status === 'running') ??
+    sessions?.[0];
   return { data: sessions && (session ?? null), error, refetch, sessions: sessions ?? [] };
 }

@@ -65,7 +65,7 @@ export const guardianSchema = personSchema
   .extend({ isFirstGuardian: z.boolean() });
 export type Guardian = z.output<typeof guardianSchema>;
 
-export const SETUP_STEPS = ['contact', 'session', 'fees', 'families', 'open'] as const;
+export const SETUP_STEPS = ['contact', 'session', 'fees', 'team', 'families', 'open'] as const;
 export type SetupStep = (typeof SETUP_STEPS)[number];
 
 export const setupSchema = z.object({

@@ -58,6 +58,7 @@ export async function getSetup(context: ActorContext): Promise<Setup> {
       sql<boolean>`exists (select from sessions where org_id = ${orgId} and (fee_minor > 0 or extras <> '[]'))`.as(
         'fees',
       ),
+      sql<boolean>`(select count(*) > 1 from users where org_id = ${orgId} and not roles <@ '{parent}')`.as('team'),
       sql<boolean>`exists (select from users where org_id = ${orgId} and 'parent' = any(roles))`.as('families'),
       sql<boolean>`exists (select from sessions where org_id = ${orgId} and status <> 'draft')`.as('open'),
       sql<boolean>`exists (select from line_items where org_id = ${orgId})`.as('isCurrencyLocked'),

@@ -53,7 +53,12 @@ export default [
   },
   { name: 'board', login: 'coordinator', path: startEvacuation, prepare: (page) => getButton(page, /^Live/).waitFor() },
   { name: 'staff', login: 'coordinator', path: startEvacuation, prepare: (page) => getButton(page, /^Live/).click() },
-  { name: 'end', login: 'coordinator', path: startEvacuation, prepare: (page) => getButton(page, 'End').click() },
+  {
+    name: 'end',
+    login: 'coordinator',
+    path: startEvacuation,
+    prepare: (page) => getButton(page, 'End emergency').click(),
+  },
   {
     name: 'lockdown',
     login: 'staff',

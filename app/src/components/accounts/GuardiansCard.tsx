@@ -4,20 +4,9 @@ import { useState } from 'react';
 import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { useApiMutation, useApiQuery } from '../../services/api-hooks';
-import {
-  Avatar,
-  CardList,
-  confirmAction,
-  IconButton,
-  ListRow,
-  Pill,
-  QueryView,
-  Row,
-  Section,
-  showToast,
-} from '../common';
+import { Avatar, CardList, confirmAction, IconButton, ListRow, Pill, QueryView, Row, Section } from '../common';
 import { AccountStatusPill } from './AccountStatusPill';
-import { InviteeSheet } from './InviteeSheet';
+import { LinkGuardianSheet } from './LinkGuardianSheet';
 
 /** A child's guardians, for the office. An admin can link and unlink them. */
 export function GuardiansCard({ childId, title }: { childId: string; title?: string }) {
@@ -25,7 +14,6 @@ export function GuardiansCard({ childId, title }: { childId: string; title?: str
   const isAdmin = useHasRole('admin');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const guardians = useApiQuery(accountsRoutes.listGuardians, { childId });
-  const linkGuardian = useApiMutation(accountsRoutes.linkGuardian);
   const unlinkGuardian = useApiMutation(accountsRoutes.unlinkGuardian);
 
   async function confirmUnlink({ id, name }: Guardian): Promise<void> {
@@ -79,14 +67,9 @@ export function GuardiansCard({ childId, title }: { childId: string; title?: str
         )}
       </QueryView>
       {isSheetOpen && (
-        <InviteeSheet
-          title={t('guardians.link')}
-          text={t('guardians.linkText')}
-          submitLabel={t('guardians.submit')}
-          onSubmit={async (invitee) => {
-            await linkGuardian({ ...invitee, childId });
-            showToast(t('guardians.linked'));
-          }}
+        <LinkGuardianSheet
+          childId={childId}
+          firstGuardianId={guardians.data?.items.find(({ isFirstGuardian }) => isFirstGuardian)?.id}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

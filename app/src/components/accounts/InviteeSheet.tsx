@@ -1,4 +1,5 @@
 import { inviteeSchema, type Invitee } from '@bunkbell/core/accounts/inputs';
+import type { ReactNode } from 'react';
 import { useForm } from '../../hooks/useForm';
 import { useStrings } from '../../i18n/useStrings';
 import { Text, TextField } from '../common';
@@ -11,6 +12,7 @@ interface InviteeSheetProps {
   initialValues?: Invitee;
   onSubmit: (invitee: Invitee) => Promise<unknown>;
   onClose: () => void;
+  children?: ReactNode;
 }
 
 /** Asks for a name and an email, and closes once `onSubmit` has resolved. */
@@ -18,6 +20,7 @@ export function InviteeSheet({
   text,
   initialValues = { name: '', email: '' },
   onSubmit,
+  children,
   ...sheetProps
 }: InviteeSheetProps) {
   const t = useStrings('accounts');
@@ -34,6 +37,7 @@ export function InviteeSheet({
       <Text color="softText">{text}</Text>
       <TextField kind="name" label={t('fields.name')} {...form.bindField('name')} />
       <TextField kind="email" label={t('fields.email')} onSubmit={form.submitForm} {...form.bindField('email')} />
+      {children}
     </FormSheet>
   );
 }

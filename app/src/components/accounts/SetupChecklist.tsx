@@ -23,6 +23,7 @@ const STEPS: Record<SetupStep, StepDefinition> = {
     needsSession: true,
     openStep: (sessionId) => openScreen('SessionFees', { sessionId }),
   },
+  team: { icon: 'id-card', role: 'admin', openStep: () => openScreen('People', { invite: 'staff' }) },
   families: { icon: 'people', role: 'admin', openStep: () => openScreen('People') },
   open: {
     icon: 'flag',

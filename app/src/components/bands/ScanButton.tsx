@@ -1,17 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n/useStrings';
 import { Button, Notice } from '../common';
-import type { ButtonVariant } from '../common/Button';
 import type { ScanRequest } from './scan-feedback';
 import { useBandScanner } from './useBandScanner';
 
-interface ScanButtonProps extends ScanRequest {
-  label?: string;
-  variant?: ButtonVariant;
-}
-
 /** Fills the free width of its row. When the device can't scan, a settings prompt takes its place. */
-export function ScanButton({ label, variant, ...request }: ScanButtonProps) {
+export function ScanButton(request: ScanRequest) {
   const t = useStrings('bands');
   const { canScan, action, sheet } = useBandScanner(request);
   if (!canScan) {
@@ -23,7 +17,7 @@ export function ScanButton({ label, variant, ...request }: ScanButtonProps) {
   }
   return (
     <>
-      <Button grow {...action} label={label ?? action.label} variant={variant} />
+      <Button grow {...action} />
       {sheet}
     </>
   );

@@ -34,7 +34,7 @@ export function BalanceHero({ totals, isWaitlisted }: { totals: HeroTotals; isWa
   return (
     <GlassCard>
       {balanceMinor > 0 ? (
-        <HeroFigure label={t('hero.leftToPay')} value={formatMoney(balanceMinor)} />
+        <HeroFigure label={t('hero.owed')} value={formatMoney(balanceMinor)} />
       ) : (
         <HeroFigure label={t('title')} value={t('state.paid')} />
       )}

@@ -11,7 +11,7 @@ export interface ToastAction {
 
 const REPLAY_WINDOW_MS = 1000;
 
-let latestToast: { params: ToastShowParams; shownAt: number } | undefined;
+let latestToast: { params: ToastShowParams; kind: ToastKind; shownAt: number } | undefined;
 
 /** Shows a toast again that was sent to the host of a modal just as it closed. */
 export function replayRecentToast(): void {
@@ -21,9 +21,15 @@ export function replayRecentToast(): void {
 export function showToast(text: string, kind: ToastKind = 'success', action?: ToastAction): void {
   const visibilityTime = kind === 'success' && !action ? 2500 : 6000;
   const params = { type: 'message', text1: text, visibilityTime, props: { kind, action } };
-  latestToast = { params, shownAt: Date.now() };
+  latestToast = { params, kind, shownAt: Date.now() };
   Toast.show(params);
   AccessibilityInfo.announceForAccessibility(text);
+}
+
+export function hideErrorToast(): void {
+  if (latestToast?.kind !== 'error') return;
+  latestToast = undefined;
+  Toast.hide();
 }
 
 export function showErrorToast(error: unknown): void {

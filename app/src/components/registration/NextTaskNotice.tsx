@@ -1,7 +1,8 @@
-import { getNextTask, type FamilyTask } from '@bunkbell/core/registration/family-overview';
+import { getNextTask, listAvailableSessions, type FamilyTask } from '@bunkbell/core/registration/family-overview';
 import type { Child } from '@bunkbell/core/registration/schemas';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
+import { useSessions } from '../../services/sessions';
 import type { Tone } from '../../theme/colors';
 import { Notice, type IconName } from '../common';
 
@@ -28,10 +29,20 @@ function openTask(task: FamilyTask, childId: string): void {
   }
 }
 
+function TaskNotice({ task, child }: { task: FamilyTask; child: Child }) {
+  const t = useStrings('registration');
+  return <Notice text={t(`tasks.${task.kind}`)} {...TASK_STYLES[task.kind]} onPress={() => openTask(task, child.id)} />;
+}
+
+/** A component of its own, so that sessions are fetched only for a child who is not registered. */
+function RegisterNotice({ child }: { child: Child }) {
+  const availableSessions = listAvailableSessions(useSessions().data ?? [], child);
+  return availableSessions.length > 0 && <TaskNotice task={{ kind: 'register' }} child={child} />;
+}
+
 /** The next thing that the guardians have to do for `child`, if there is one. */
 export function NextTaskNotice({ child }: { child: Child }) {
-  const t = useStrings('registration');
   const task = getNextTask(child);
   if (!task) return null;
-  return <Notice text={t(`tasks.${task.kind}`)} {...TASK_STYLES[task.kind]} onPress={() => openTask(task, child.id)} />;
+  return task.kind === 'register' ? <RegisterNotice child={child} /> : <TaskNotice task={task} child={child} />;
 }

@@ -64,6 +64,7 @@ export default {
     details: 'Your details',
     nameAndPhone: 'Name and phone',
     addPhone: 'Add a number, so the camp can reach you',
+    phonePrompt: 'Add your phone number, so the camp can reach you in an emergency.',
     phoneHint: 'The camp calls this number in an emergency.',
     changePassword: 'Change password',
     passwordChanged: 'Password changed. Your other devices are signed out.',
@@ -161,6 +162,7 @@ export default {
     link: 'Link a guardian',
     linkText:
       'They get their own sign-in, and can see and edit this child’s details and medical details, pay and read messages. Every guardian is told by email.',
+    linkSibling: 'Link them to {{name}} too',
     submit: 'Link guardian',
     linked: 'Guardian linked',
     unlink: 'Unlink {{name}}',
@@ -197,6 +199,7 @@ export default {
       contact: { title: 'Add your contact details', text: 'So that families can reach the office' },
       session: { title: 'Create a session', text: 'Its dates, places and consents' },
       fees: { title: 'Set its fee', text: 'Skip this if the session is free' },
+      team: { title: 'Invite your team', text: 'Staff, coordinators and medics' },
       families: { title: 'Invite your families', text: 'One by one, or from a spreadsheet' },
       open: { title: 'Open registration', text: 'Families can then register and pay' },
     },

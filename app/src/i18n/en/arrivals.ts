@@ -4,7 +4,7 @@ export default {
   stage: { expected: 'Expected {{count}}', atCamp: 'At camp {{count}}', collected: 'Collected {{count}}' },
   progress: 'Progress',
   nextChild: 'Next child',
-  guardian: 'Parent or guardian',
+  guardian: 'Guardian',
   arrivedAt: 'Arrived {{time}}',
   collectedBy: 'Collected by {{name}}',
   releasedBy: 'Released by {{name}}',

@@ -1,10 +1,10 @@
 export default {
   title: 'Bands',
   menuDescription: 'Write, replace and print wristbands',
-  subtitle: '{{count}} of {{total}} children have one',
+  subtitle: '{{count}} of {{total}} with a band',
   search: 'Search by name',
   age: 'Age {{age}}',
-  notArrived: 'Expected',
+  notArrived: 'Not checked in',
   noRoster: {
     title: 'The session hasn’t started',
     text: 'NFC bands can be written once the session has started. QR bands can be printed ahead.',

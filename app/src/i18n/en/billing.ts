@@ -22,7 +22,7 @@ export default {
   method: { online: 'Online', transfer: 'Bank transfer', cash: 'Cash', cheque: 'Cheque' },
   kind: { payment: 'Payment', refund: 'Refund', extra: 'Extra', discount: 'Discount' },
   hero: {
-    leftToPay: 'Left to pay',
+    owed: 'Balance owed',
     progress: '{{paid}} of {{charged}} paid',
     dueBy: 'due by {{date}}',
     overdue: '{{amount}} was due {{date}}',
@@ -61,8 +61,8 @@ export default {
     privacy: 'Bunkbell never sees your card details.',
     continue: 'Continue payment',
     pending: {
-      payment: 'A payment of {{amount}} is waiting for the provider. This page updates by itself.',
-      refund: 'A refund of {{amount}} is waiting for the provider. This page updates by itself.',
+      payment: 'A payment of {{amount}} is waiting for the payment provider. This page updates by itself.',
+      refund: 'A refund of {{amount}} is waiting for the payment provider. This page updates by itself.',
     },
     unfinished: 'A payment of {{amount}} hasn’t been finished on the provider’s page.',
     failed: {
@@ -106,7 +106,7 @@ export default {
     adjust: 'Add an extra or discount',
     move: 'Move to another session',
     remind: 'Send a reminder',
-    refundHint: 'To return the credit, open a payment below and choose Refund.',
+    refundHint: 'To return the credit, open a payment and choose Refund.',
   },
   adjustment: {
     submit: { extra: 'Add extra', discount: 'Add discount' },

@@ -101,8 +101,8 @@ export default {
     unaccounted_one: '{{count}} unaccounted',
     unaccounted_other: '{{count}} unaccounted',
     notLive: 'not live',
-    pending_one: '{{count}} roll call needs your decision',
-    pending_other: '{{count}} roll calls need your decision',
+    pending_one: '{{count}} alarm needs your decision',
+    pending_other: '{{count}} alarms need your decision',
   },
   board: {
     elapsed: '{{time}} elapsed',
@@ -134,7 +134,6 @@ export default {
     withdrawTitle: 'Is {{child}} still missing?',
     withdrawText: 'This takes back the safe mark made by {{person}}.',
     withdrawConfirm: 'Mark unaccounted',
-    scan: 'Scan bands',
     scannedSafe: 'Marked safe',
     alreadySafe: 'Already safe',
     viewReport: 'View the report',
@@ -180,7 +179,6 @@ export default {
     stale: 'This list may be behind until the board is live again.',
   },
   end: {
-    button: 'End',
     title: 'End emergency',
     allSafe_one: 'Every child is marked safe. All staff will get the all-clear.',
     allSafe_other: 'All {{count}} children are marked safe. All staff will get the all-clear.',

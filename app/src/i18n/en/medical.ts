@@ -50,10 +50,10 @@ export default {
   allergiesUnknown: 'Allergies not known',
   notSent: 'Not sent yet',
   time: 'Time',
-  absent: { accepted: 'Not checked in', checkedOut: 'Gone home' },
-  staleRound: 'Offline. This information is from {{time}}. Another medic may have given a dose since.',
+  absent: { accepted: 'Not checked in', checkedOut: 'Checked out' },
+  staleRound: 'No signal. This information is from {{time}}. Another medic may have given a dose since.',
   noSession: {
-    title: 'No session is running',
+    title: 'No session is under way',
     text: 'Records and the medication round appear here on a session’s first day. You can print its sheets now.',
   },
   notHeld: {

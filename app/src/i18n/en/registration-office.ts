@@ -54,7 +54,7 @@ export default {
     outsideAgeRange: '{{name}} is {{age}} on the first day, which is outside this session’s range ({{range}}).',
     accept: 'Accept',
     cancel: 'Cancel registration',
-    stay: 'Arrival and collection',
+    stay: 'Check-in and check-out',
     call: 'Call {{name}}',
     noContacts: 'The family hasn’t given any yet.',
     collectors: 'Who else may collect',
@@ -67,6 +67,7 @@ export default {
     eraseTitle: 'Erase {{name}}?',
     eraseText:
       'The profile, photo, contacts, medical records and roll call marks of every session are removed. Money records stay, without the child’s details. This can’t be undone.',
+    erased: '{{name}}’s records are erased',
     eraseConfirm: 'Erase',
   },
   lateArrival: {

@@ -69,7 +69,7 @@ export default {
     totalIfPlaced: 'Total with a place',
     cost: 'Cost',
     noPaymentYet: 'No payment is taken now. You pay from Balance once a place is held.',
-    finishLater: 'Finish this later',
+    finishLater: 'Answer later',
     submit: 'Submit',
     joinWaitlist: 'Join the waitlist',
     checkStep: 'This step needs another look before you submit.',

@@ -1,7 +1,11 @@
 export default {
   title: 'Schedule',
   menuDescription: 'Outings, shifts and roll call times',
-  noSession: { title: 'No session to plan', text: 'Create a session first, then plan its days here.' },
+  noSession: {
+    title: 'No session to plan',
+    text: 'Create a session first, then plan its days here.',
+    action: 'New session',
+  },
   columns: { time: 'Time', timeline: 'Midnight to midnight' },
   timeRange: '{{start}}–{{end}}',
   fromYesterday: 'from the day before',

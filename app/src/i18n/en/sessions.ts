@@ -28,12 +28,13 @@ export default {
   detail: {
     copy: 'Copy',
     registrations: 'Registrations',
+    allocations: 'Rooms, groups and allocations',
     schedule: 'Outings, shifts and roll call times',
     fees: 'Fees, extras and discounts',
     stage: 'Status',
     about: 'About',
     consents: 'Consents',
-    required: 'Required',
+    required: 'Needed to attend',
     optional: 'Optional',
     meaning: {
       draft: 'Only your team can see this session.',
@@ -42,11 +43,36 @@ export default {
       closed: 'This session is over, and has left staff phones.',
     },
     advance: { open: 'Open registration', running: 'Start the session', closed: 'Close the session' },
-    changeTitle: 'Change the status to {{status}}?',
-    changeConfirm: 'Change status',
     delete: 'Delete this draft',
     deleteTitle: 'Delete {{name}}?',
     deleteText: 'Its rooms, groups and plans go with it. This can’t be undone.',
+  },
+  change: {
+    draft: {
+      title: 'Make {{name}} a draft again?',
+      text: 'Families won’t be able to register for it.',
+      confirm: 'Make it a draft',
+    },
+    open: {
+      title: 'Open {{name}} for registration?',
+      text: 'Invited families will be able to register and pay. To tell them, send a message to all parents.',
+      confirm: 'Open it',
+    },
+    openWithoutFee: {
+      title: 'Open {{name}} without a fee?',
+      text: 'Families who register before an admin sets the fee keep their place for free.',
+      confirm: 'Open it for free',
+    },
+    running: {
+      title: 'Start {{name}}?',
+      text: 'Families will no longer be able to register, and staff phones will carry the session. You can still add a late arrival.',
+      confirm: 'Start it',
+    },
+    closed: {
+      title: 'Close {{name}}?',
+      text: 'It will leave staff phones. Its records stay, and families can still pay what they owe.',
+      confirm: 'Close it',
+    },
   },
   form: {
     editTitle: 'Edit session',
@@ -62,7 +88,7 @@ export default {
     description: 'Description',
     descriptionHint: 'Parents read this when they choose a session.',
     consentText: 'Consent {{number}}',
-    consentRequired: 'Needed to register',
+    consentRequired: 'Needed to attend',
     removeConsent: 'Remove consent {{number}}',
     addConsent: 'Add a consent',
     submitCreate: 'Create session',

@@ -38,7 +38,7 @@ export default {
       file: 'Filed as history',
     },
     markWithdrawn: 'Safe mark taken back',
-    band: { written: 'Band written', locked: 'Band locked', revoked: 'Band cancelled' },
+    band: { written: 'Band written', locked: 'Band locked', revoked: 'Band replaced' },
     dose: { given: 'Dose given', refused: 'Dose refused', missed: 'Dose missed' },
     clinicVisit: 'Clinic visit',
   },

@@ -8,7 +8,7 @@ export type AccountsParamList = {
   AcceptInvite: { token?: string } | undefined;
   ResetPassword: { token?: string } | undefined;
   Account: undefined;
-  People: { invite?: 'parent' } | undefined;
+  People: { invite?: 'parent' | 'staff' } | undefined;
   Person: { userId: string };
   OrganisationSettings: undefined;
 };

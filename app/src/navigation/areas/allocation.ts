@@ -3,8 +3,8 @@ import type { AppArea } from '../area';
 
 export type AllocationParamList = {
   Allocations: undefined;
-  Rooms: undefined;
-  Groups: undefined;
+  Rooms: { sheet?: 'add' } | undefined;
+  Groups: { sheet?: 'add' } | undefined;
 };
 
 export const allocationArea: AppArea<AllocationParamList> = {

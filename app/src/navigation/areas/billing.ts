@@ -4,7 +4,7 @@ import type { AppArea } from '../area';
 
 export type BillingParamList = {
   Balance: undefined;
-  RegistrationBalance: { registrationId: string };
+  RegistrationBalance: { registrationId: string; sheet?: 'pay' };
   Payment: { paymentId: string };
   PaymentReturn: { paymentId: string };
   Money: undefined;

@@ -1,6 +1,7 @@
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { useState } from 'react';
 import { callApi } from '../../api/client';
+import { OwnDetailsSheet } from '../../components/accounts/OwnDetailsSheet';
 import { describeRoles } from '../../components/accounts/describe-person';
 import { Button, CardList, confirmAction, ListRow, Screen, Section, Segmented, Text } from '../../components/common';
 import { EmailCopiesRow } from '../../components/messages/EmailCopiesRow';
@@ -13,7 +14,6 @@ import { useMenus, useSide } from '../../navigation/screen-registry';
 import { signOut } from '../../services/sign-in';
 import { usePreferencesStore, type ThemePreference } from '../../store/preferences-store';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
-import { OwnDetailsSheet } from './OwnDetailsSheet';
 import { UserSummary } from './UserSummary';
 
 const THEME_PREFERENCES: ThemePreference[] = ['system', 'light', 'dark'];

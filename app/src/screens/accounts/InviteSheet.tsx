@@ -19,7 +19,13 @@ const inviteFormSchema = z.discriminatedUnion('mode', [
   z.object({ mode: z.literal('several'), people: inviteeListSchema, roles: rolesSchema }),
 ]);
 
-export function InviteSheet({ invitee, onClose }: { invitee?: Invitee; onClose: () => void }) {
+interface InviteSheetProps {
+  invitee?: Invitee;
+  initialRole?: Role;
+  onClose: () => void;
+}
+
+export function InviteSheet({ invitee, initialRole, onClose }: InviteSheetProps) {
   const t = useStrings('accounts');
   const id = useClientId();
   const createInvite = useApiMutation(accountsRoutes.createInvite);
@@ -39,7 +45,7 @@ export function InviteSheet({ invitee, onClose }: { invitee?: Invitee; onClose: 
       name: invitee?.name ?? '',
       email: invitee?.email ?? '',
       people: '',
-      roles: ['parent'] as Role[],
+      roles: initialRole ? [initialRole] : [],
     },
     onSubmit: async (input) => {
       const result = await sendInvites(input);

@@ -77,13 +77,15 @@ function SendAllButton({ status, count }: { status: 'invited' | 'notInvited'; co
 
 export default function PeopleScreen() {
   const t = useStrings('accounts');
-  const [isInviteOpen, setIsInviteOpen] = useState(useScreenParams<'People'>().invite !== undefined);
+  const { invite } = useScreenParams<'People'>();
+  const [inviteSheet, setInviteSheet] = useState<{ initialRole?: Role } | undefined>(invite && { initialRole: invite });
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<PeopleFilter>('everyone');
+  const role = ALL_ROLES.find((candidate) => candidate === filter);
   const counts = useApiQuery(accountsRoutes.countUsers, {}).data;
   const people = useApiList(accountsRoutes.listUsers, {
     search: useDebouncedValue(search),
-    role: ALL_ROLES.find((role) => role === filter),
+    role,
     status: ACCOUNT_STATUSES.find((status) => status === filter),
   });
 
@@ -106,7 +108,12 @@ export default function PeopleScreen() {
         subtitle={counts && t('people.subtitle', { count: counts.active + counts.invited + counts.notInvited })}
         actions={[
           { icon: 'cloud-upload-outline', label: t('people.import'), onPress: () => openScreen('ImportFamilies') },
-          { icon: 'person-add', label: t('invite.title'), primary: true, onPress: () => setIsInviteOpen(true) },
+          {
+            icon: 'person-add',
+            label: t('invite.title'),
+            primary: true,
+            onPress: () => setInviteSheet({ initialRole: role }),
+          },
         ]}
         query={people}
         getKey={(person) => person.id}
@@ -148,7 +155,7 @@ export default function PeopleScreen() {
           <SendAllButton status={filter} count={counts[filter]} />
         )}
       </ListScreen>
-      {isInviteOpen && <InviteSheet onClose={() => setIsInviteOpen(false)} />}
+      {inviteSheet && <InviteSheet {...inviteSheet} onClose={() => setInviteSheet(undefined)} />}
     </>
   );
 }

@@ -20,15 +20,15 @@ import { SuggestionSheet } from './SuggestionSheet';
 import { TargetsPanel } from './TargetsPanel';
 import { useAllocationBoard } from './useAllocationBoard';
 
-function openTargetsScreen(kind: AllocationKind): void {
-  openScreen(kind === 'room' ? 'Rooms' : 'Groups');
+function openTargetsScreen(kind: AllocationKind, params?: { sheet: 'add' }): void {
+  openScreen(kind === 'room' ? 'Rooms' : 'Groups', params);
 }
 
 function EmptyBoard({ kind, hasTargets }: { kind: AllocationKind; hasTargets: boolean }) {
   const t = useStrings('allocation');
   if (hasTargets)
     return <EmptyState icon="search" title={t('common:noMatches.title')} text={t('common:noMatches.text')} />;
-  const action = { label: t(`${kind}.add`), onPress: () => openTargetsScreen(kind) };
+  const action = { label: t(`${kind}.add`), onPress: () => openTargetsScreen(kind, { sheet: 'add' }) };
   return (
     <EmptyState
       icon={kind === 'room' ? 'bed' : 'flag'}

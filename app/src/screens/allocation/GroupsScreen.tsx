@@ -16,6 +16,7 @@ import {
   type TableColumn,
 } from '../../components/common';
 import { ChildAvatar } from '../../components/registration/ChildAvatar';
+import { useInitialSheet } from '../../hooks/useInitialSheet';
 import { useStrings } from '../../i18n/useStrings';
 import { useAllocations } from '../../services/allocation';
 import { GroupSheet } from './GroupSheet';
@@ -61,7 +62,7 @@ function GroupCard({ group, members, onPress }: { group: Group; members: Camper[
 function SessionGroups({ session, sessionSelect }: OfficeSessionProps) {
   const t = useStrings('allocation');
   const { data: allocations, error, refetch } = useAllocations(session.id);
-  const [sheet, setSheet] = useState<{ group?: Group }>();
+  const [sheet, setSheet] = useState<{ group?: Group } | undefined>(useInitialSheet() ? {} : undefined);
   const { groups = [], campers = [] } = allocations ?? {};
   const listMembers = createMemberLookup(campers, 'group');
   const unusedColour = Object.values(GROUP_COLOURS).find((colour) => groups.every((group) => group.colour !== colour));

@@ -6,15 +6,18 @@ import { joinCamperNames } from '../../components/allocation/describe-allocation
 import { OccupancyPill } from '../../components/allocation/OccupancyPill';
 import { OfficeSessionGate, type OfficeSessionProps } from '../../components/allocation/OfficeSessionGate';
 import { ListRow, ListScreen, Notice, StatTile, TileGrid, type TableColumn } from '../../components/common';
+import { useInitialSheet } from '../../hooks/useInitialSheet';
 import { useStrings } from '../../i18n/useStrings';
 import { useAllocations } from '../../services/allocation';
+import { useSessions } from '../../services/sessions';
 import { CopyRoomsSheet } from './CopyRoomsSheet';
 import { AddRoomsSheet, EditRoomSheet } from './RoomSheets';
 
 function SessionRooms({ session, sessionSelect }: OfficeSessionProps) {
   const t = useStrings('allocation');
   const { data: allocations, error, refetch } = useAllocations(session.id);
-  const [openSheet, setOpenSheet] = useState<'add' | 'copy' | Room>();
+  const [openSheet, setOpenSheet] = useState<'add' | 'copy' | Room | undefined>(useInitialSheet() ? 'add' : undefined);
+  const hasOtherSessions = (useSessions().data?.length ?? 0) > 1;
   const closeSheet = () => setOpenSheet(undefined);
   const { rooms = [], campers = [] } = allocations ?? {};
   const listMembers = createMemberLookup(campers, 'room');
@@ -38,7 +41,7 @@ function SessionRooms({ session, sessionSelect }: OfficeSessionProps) {
         title={t('room.title')}
         subtitle={session.name}
         actions={[
-          { icon: 'copy-outline', label: t('room.copy'), onPress: () => setOpenSheet('copy') },
+          hasOtherSessions && { icon: 'copy-outline', label: t('room.copy'), onPress: () => setOpenSheet('copy') },
           { ...addAction, primary: true },
         ]}
         query={{ data: allocations?.rooms, error, refetch }}

@@ -1,19 +1,24 @@
 import type { BalanceSummary } from '@bunkbell/core/billing/balances';
+import { isPayable } from '@bunkbell/core/registration/family-overview';
+import { StyleSheet, View } from 'react-native';
 import { BalanceHero } from '../../components/billing/BalanceHero';
 import { BalancePill } from '../../components/billing/BalancePill';
 import { BalanceRow } from '../../components/billing/BalanceRow';
 import { useStatementAction } from '../../components/billing/useStatementAction';
-import { CardList, DetailRow, EmptyState, joinDetails, PendingScreen, Screen } from '../../components/common';
+import { Button, CardList, DetailRow, EmptyState, joinDetails, PendingScreen, Screen } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen } from '../../navigation/navigate';
 import { useFamilyBalance } from '../../services/billing';
+import { SPACING } from '../../theme/tokens';
 import { ItemisedBalance } from './ItemisedBalance';
 
 function RegistrationCard({ balance }: { balance: BalanceSummary }) {
   const t = useStrings('billing');
   const { formatMoney, formatDate } = useFormatters();
-  const { registrationId, status, chargedMinor, paidMinor, dueDate } = balance;
+  const canPayOnline = useProfile().capabilities.payments;
+  const { registrationId, child, status, chargedMinor, paidMinor, dueDate } = balance;
   return (
     <CardList>
       <BalanceRow
@@ -30,6 +35,15 @@ function RegistrationCard({ balance }: { balance: BalanceSummary }) {
           label={t(balance.overdueMinor > 0 ? 'wasDue' : 'dueBy', { date: formatDate(dueDate, 'dayMonth') })}
           value={formatMoney(balance.overdueMinor || balance.balanceMinor)}
         />
+      )}
+      {canPayOnline && child && isPayable(balance) && (
+        <View style={styles.payRow}>
+          <Button
+            icon="lock-closed"
+            label={t('pay.title', { name: child.firstName })}
+            onPress={() => openScreen('RegistrationBalance', { registrationId, sheet: 'pay' })}
+          />
+        </View>
       )}
     </CardList>
   );
@@ -68,3 +82,5 @@ export default function BalanceScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ payRow: { paddingVertical: SPACING.md } });

@@ -9,7 +9,7 @@ import { useStatementAction } from '../../components/billing/useStatementAction'
 import { Button, CardList, joinDetails, ListRow, Notice, PendingScreen, Screen } from '../../components/common';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStrings } from '../../i18n/useStrings';
-import { useScreenParams } from '../../navigation/navigate';
+import { openScreen, useScreenParams } from '../../navigation/navigate';
 import { useBalance } from '../../services/billing';
 import { AdjustmentSheet } from './AdjustmentSheet';
 import { ManualPaymentSheet } from './ManualPaymentSheet';
@@ -30,6 +30,8 @@ export default function RegistrationLedgerScreen() {
   const balance = query.data;
   const { status, child, balanceMinor, hasPendingPayment, remindedOn } = balance;
   const isWaitlisted = status === 'waitlisted';
+  const paymentId = balance.lineItems.filter(({ kind }) => kind === 'payment').at(-1)?.paymentId;
+  const openLatestPayment = paymentId ? () => openScreen('Payment', { paymentId }) : undefined;
   const OpenSheet = sheetName && SHEETS[sheetName];
   return (
     <Screen
@@ -54,7 +56,7 @@ export default function RegistrationLedgerScreen() {
       }
     >
       <PaymentNotice payment={balance.pendingPayment ?? balance.failedPayment} />
-      {balanceMinor < 0 && !hasPendingPayment && <Notice text={t('ledger.refundHint')} />}
+      {balanceMinor < 0 && !hasPendingPayment && <Notice text={t('ledger.refundHint')} onPress={openLatestPayment} />}
       <BalanceLines balance={balance} />
       <CardList>
         {!isWaitlisted && <ListRow icon="pricetag" title={t('ledger.adjust')} onPress={() => setSheetName('adjust')} />}

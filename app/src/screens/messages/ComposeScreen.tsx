@@ -7,6 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useStrings } from '../../i18n/useStrings';
 import { useScreenParams } from '../../navigation/navigate';
 import { useMessage } from '../../services/messages';
+import { useSessions } from '../../services/sessions';
 import { ComposeForm } from './ComposeForm';
 import { createDraft, type MessageDraft } from './message-draft';
 
@@ -20,16 +21,24 @@ export default function ComposeScreen() {
   const sourceId = threadId ?? copyFromId;
   const sourceQuery = useMessage(sourceId);
   const source = sourceQuery.data;
+  const sessionsQuery = useSessions();
 
   const title = t(threadId ? 'detail.postUpdate' : 'compose.title');
   if (storedDraft.data === undefined) return <PendingScreen title={title} query={storedDraft} />;
   if (sourceId && !source) return <PendingScreen title={title} query={sourceQuery} />;
+  if (!sessionsQuery.data) return <PendingScreen title={title} query={sessionsQuery} />;
+  const [activeSession, ...otherActiveSessions] = sessionsQuery.data.filter(
+    ({ status }) => status === 'open' || status === 'running',
+  );
 
   function getPrefilledFields(): Partial<Message> {
     if (parentId) return { audience: { kind: 'family', id: parentId } };
     if (threadId) return { audience: source?.audience, subject: source?.subject };
     // A copy is usually for another audience, so the coordinator must choose one.
-    return { ...source, audience: undefined };
+    if (copyFromId) return { ...source, audience: undefined };
+    return activeSession && otherActiveSessions.length === 0
+      ? { audience: { kind: 'session', id: activeSession.id } }
+      : {};
   }
 
   return (

@@ -2,6 +2,7 @@ import { countDaysBetween } from '@bunkbell/core/common/dates';
 import { listPeriodsOnDate } from '@bunkbell/core/rollcall/day-plan';
 import type { Roster } from '@bunkbell/core/sync/roster';
 import { useMemo } from 'react';
+import { PhoneNotice } from '../../components/accounts/PhoneNotice';
 import { SetupChecklist } from '../../components/accounts/SetupChecklist';
 import { Column, joinDetails, Row, Screen } from '../../components/common';
 import { NotificationNotice } from '../../components/emergency/NotificationNotice';
@@ -18,6 +19,8 @@ import { useIsWide } from '../../theme/theme';
 import type { DayView } from './today/day-view';
 import { DayStats } from './today/DayStats';
 import { DeskLinks } from './today/DeskLinks';
+import { DeskNotice } from './today/DeskNotice';
+import { NextSession } from './today/NextSession';
 import { OutingsSection, OwnShiftsSection, TeamShiftsSection } from './today/PlanSections';
 import { RollCallSection } from './today/RollCallSection';
 
@@ -53,6 +56,8 @@ function SessionDay({ roster }: { roster: Roster }) {
     >
       <RosterSelect />
       <NotificationNotice />
+      <PhoneNotice />
+      {isToday && <DeskNotice {...day} />}
       {isToday && <DayStats {...day} />}
       <Columns align="stretch" gap={isWide ? 'xxl' : 'md'}>
         <Column grow={isWide}>
@@ -75,6 +80,8 @@ export default function TodayScreen() {
     <>
       <SetupChecklist />
       <NotificationNotice />
+      <PhoneNotice />
+      <NextSession />
     </>
   );
   return (

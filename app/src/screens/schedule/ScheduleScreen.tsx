@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { EmptyState, PendingScreen, Screen } from '../../components/common';
 import { SessionSelect } from '../../components/sessions/SessionSelect';
 import { useStrings } from '../../i18n/useStrings';
-import { useScreenParams } from '../../navigation/navigate';
+import { openScreen, useScreenParams } from '../../navigation/navigate';
 import { useSessions } from '../../services/sessions';
 import { SessionSchedule } from './SessionSchedule';
 
@@ -16,9 +16,10 @@ export default function ScheduleScreen() {
   const session =
     sessions.find(({ id }) => id === selectedId) ?? sessions.find(({ status }) => status === 'running') ?? sessions[0];
   if (!session) {
+    const action = { label: t('noSession.action'), onPress: () => openScreen('SessionCreate') };
     return (
       <Screen title={t('title')}>
-        <EmptyState icon="calendar" title={t('noSession.title')} text={t('noSession.text')} />
+        <EmptyState icon="calendar" title={t('noSession.title')} text={t('noSession.text')} action={action} />
       </Screen>
     );
   }

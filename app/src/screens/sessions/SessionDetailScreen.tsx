@@ -14,12 +14,13 @@ import {
   TileGrid,
 } from '../../components/common';
 import { describeSession } from '../../components/sessions/describe-session';
+import { SessionLinks } from '../../components/sessions/SessionLinks';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasRole } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { goBack, openScreen, useScreenParams } from '../../navigation/navigate';
 import { useApiMutation } from '../../services/api-hooks';
-import { selectOfficeSession, useSession } from '../../services/sessions';
+import { useSession } from '../../services/sessions';
 import { SessionStatusCard } from './SessionStatusCard';
 
 export default function SessionDetailScreen() {
@@ -34,11 +35,6 @@ export default function SessionDetailScreen() {
   const session = sessionQuery.data;
 
   const openFees = () => openScreen('SessionFees', { sessionId });
-
-  function openRegistrations(): void {
-    selectOfficeSession(sessionId);
-    openScreen('Registrations');
-  }
 
   async function confirmDelete(): Promise<void> {
     const title = t('detail.deleteTitle', { name: session.name });
@@ -88,18 +84,7 @@ export default function SessionDetailScreen() {
           onPress={isAdmin ? openFees : undefined}
         />
       </TileGrid>
-      <CardList>
-        <ListRow icon="clipboard" tone="info" title={t('detail.registrations')} onPress={openRegistrations} />
-        {isCoordinator && (
-          <ListRow
-            icon="time"
-            tone="warning"
-            title={t('detail.schedule')}
-            onPress={() => openScreen('Schedule', { sessionId })}
-          />
-        )}
-        {isAdmin && <ListRow icon="pricetags" tone="good" title={t('detail.fees')} onPress={openFees} />}
-      </CardList>
+      <SessionLinks sessionId={sessionId} />
       <SessionStatusCard session={session} />
       {session.description !== '' && (
         <Section title={t('detail.about')}>

@@ -15,10 +15,11 @@ export function SessionStatusCard({ session }: { session: Session }) {
 
   async function changeStatus(status: SessionStatus): Promise<void> {
     if (status === session.status) return;
+    const change = status === 'open' && session.feeMinor === 0 ? 'openWithoutFee' : status;
     const isConfirmed = await confirmAction({
-      title: t('detail.changeTitle', { status: t(`status.${status}`) }),
-      text: t(`detail.meaning.${status}`),
-      confirmLabel: t('detail.changeConfirm'),
+      title: t(`change.${change}.title`, { name: session.name }),
+      text: t(`change.${change}.text`),
+      confirmLabel: t(`change.${change}.confirm`),
     });
     if (isConfirmed) await updateSession({ id: session.id, status });
   }

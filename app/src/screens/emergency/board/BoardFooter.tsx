@@ -33,8 +33,8 @@ export function BoardFooter(props: { emergency: LocalEmergency; roster: Roster; 
   const mayEnd = emergency.status === 'active' && user.roles.includes('coordinator');
   return (
     <>
-      <ScanButton isContinuous sessionId={emergency.sessionId} label={t('board.scan')} onScan={markScannedChild} />
-      {mayEnd && <Button variant="outline" label={t('end.button')} onPress={() => setIsEndSheetOpen(true)} />}
+      <ScanButton isContinuous sessionId={emergency.sessionId} onScan={markScannedChild} />
+      {mayEnd && <Button variant="outline" label={t('end.title')} onPress={() => setIsEndSheetOpen(true)} />}
       {isEndSheetOpen && <EndSheet {...props} onClose={() => setIsEndSheetOpen(false)} />}
     </>
   );

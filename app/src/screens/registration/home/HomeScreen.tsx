@@ -1,4 +1,6 @@
+import { PhoneNotice } from '../../../components/accounts/PhoneNotice';
 import { Button, QueryView, Screen, Section } from '../../../components/common';
+import { useProfile } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
 import { useChildren } from '../../../services/registration';
@@ -11,6 +13,9 @@ import { OpenSessions } from './OpenSessions';
 export default function HomeScreen() {
   const t = useStrings('registration');
   const childrenQuery = useChildren();
+  const { user } = useProfile();
+  const contacts = childrenQuery.data?.flatMap((child) => child.emergencyContacts) ?? [];
+  const isMissingFromContacts = contacts.length > 0 && contacts.every(({ name }) => name !== user.name);
   const registerButton = (
     <Button
       compact
@@ -37,6 +42,7 @@ export default function HomeScreen() {
           )
         }
       </QueryView>
+      {isMissingFromContacts && <PhoneNotice />}
       <CampLinks />
     </Screen>
   );

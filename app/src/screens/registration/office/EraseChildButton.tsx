@@ -20,7 +20,7 @@ export function EraseChildButton({ child }: Pick<RegistrationDetail, 'child'>) {
     if (!isConfirmed) return;
     await eraseChild({ id: child.id });
     goBack();
-    showToast(t('child.deleted', { name: child.firstName }));
+    showToast(t('detail.erased', { name: child.firstName }));
   }
 
   return <Button variant="dangerOutline" icon="trash-outline" label={t('detail.erase')} onPress={confirmErasure} />;

@@ -64,7 +64,7 @@ export function useRegistrationColumns(session: Session): TableColumn<Registrati
     { title: t('common:role.parent'), flex: 1.8, renderCell: ({ parent }) => parent.name },
     { title: t('office.status'), flex: 1.6, renderCell: (row) => <StatusCell row={row} /> },
     ...(isCoordinator ? [medicalColumn] : []),
-    { title: t('child.balance'), flex: 1.6, alignsRight: true, renderCell: (row) => <BalanceCell row={row} /> },
+    { title: t('child.balance'), flex: 2.1, alignsRight: true, renderCell: (row) => <BalanceCell row={row} /> },
   ];
 }
 

@@ -34,39 +34,43 @@ export interface RegistrationValues extends ContactFormValues {
   consents: TickedConsents;
 }
 
+export interface ChildRecord {
+  child: Child;
+  profile: MedicalProfile;
+}
+
 interface KnownDetails {
   user: User;
   sessionId?: string;
-  /** The child being registered again, or else a sibling. */
-  sourceChild?: Child;
-  /** The medical profile of `sourceChild`. */
-  profile?: MedicalProfile;
-  isReturning: boolean;
+  /** The child being registered, if they have been before or were imported. */
+  own?: ChildRecord;
+  sibling?: ChildRecord;
 }
 
-/** A returning child reuses everything. A sibling reuses the last name, contacts, collectors and GP. */
-export function createInitialValues(details: KnownDetails): RegistrationValues {
-  const { user, sessionId = '', sourceChild, profile, isReturning } = details;
-  const ownContact = { name: user.name, relationship: t('common:role.parent'), phone: user.phone ?? '' };
-  const childDetails = {
-    child: toChildFormValues(isReturning ? sourceChild : { lastName: sourceChild?.lastName }),
-    emergencyContacts: sourceChild?.emergencyContacts.length ? sourceChild.emergencyContacts : [ownContact],
-    collectors: sourceChild?.collectors ?? [],
+/** Starts from the child's own record. A sibling supplies a missing last name, contacts, collectors and GP. */
+export function createInitialValues({ user, sessionId = '', own, sibling }: KnownDetails): RegistrationValues {
+  const userContact = { name: user.name, relationship: t('common:role.parent'), phone: user.phone ?? '' };
+  const ownDetails = {
+    child: toChildFormValues(own?.child ?? { lastName: sibling?.child.lastName }),
+    emergencyContacts: own?.child.emergencyContacts.length ? own.child.emergencyContacts : [userContact],
+    collectors: own?.child.collectors ?? [],
   };
+  const { emergencyContacts, collectors } = sibling?.child.emergencyContacts.length ? sibling.child : ownDetails;
+  const medical = toMedicalFormValues(own?.profile);
   return {
     id: randomUUID(),
     step: 'child',
     hasSeenReview: false,
-    childId: isReturning ? sourceChild?.id : undefined,
-    ...childDetails,
-    baseDetails: isReturning ? childDetails : undefined,
+    childId: own?.child.id,
+    child: ownDetails.child,
+    emergencyContacts,
+    collectors,
+    baseDetails: own && ownDetails,
     hasChosenPhoto: false,
     sessionId,
     extraIds: [],
-    medical: isReturning
-      ? toMedicalFormValues(profile)
-      : { ...toMedicalFormValues(), gpDetails: profile?.gpDetails ?? '' },
-    baseProfile: isReturning ? profile : undefined,
+    medical: { ...medical, gpDetails: medical.gpDetails || (sibling?.profile.gpDetails ?? '') },
+    baseProfile: own?.profile,
     isMedicalConfirmed: false,
     consents: {},
   };

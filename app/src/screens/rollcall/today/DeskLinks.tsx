@@ -3,6 +3,7 @@ import { CardList, ListRow, Section } from '../../../components/common';
 import { useHasRole } from '../../../hooks/useProfile';
 import { useStrings } from '../../../i18n/useStrings';
 import { openScreen } from '../../../navigation/navigate';
+import { openDesk } from './open-desk';
 
 export function DeskLinks({ roster }: { roster: Roster }) {
   const t = useStrings('rollcall');
@@ -16,14 +17,14 @@ export function DeskLinks({ roster }: { roster: Roster }) {
           tone="good"
           title={t('desk.arrivals')}
           subtitle={t('desk.expected', { count: expectedCount })}
-          onPress={() => openScreen('Arrivals')}
+          onPress={() => openDesk('Arrivals', roster.session.id)}
         />
         <ListRow
           icon="home"
           tone="info"
           title={t('desk.goingHome')}
           subtitle={t('desk.goingHomeText')}
-          onPress={() => openScreen('GoingHome')}
+          onPress={() => openDesk('GoingHome', roster.session.id)}
         />
         <ListRow
           icon="watch"

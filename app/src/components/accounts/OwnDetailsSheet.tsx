@@ -1,12 +1,12 @@
 import { ownDetailsSchema } from '@bunkbell/core/accounts/inputs';
 import { accountsRoutes } from '@bunkbell/core/accounts/routes';
-import { FormSheet } from '../../components/accounts/FormSheet';
-import { showToast, TextField } from '../../components/common';
 import { useForm } from '../../hooks/useForm';
 import { useProfile } from '../../hooks/useProfile';
 import { useStrings } from '../../i18n/useStrings';
 import { useApiMutation } from '../../services/api-hooks';
 import { refreshProfile } from '../../services/sign-in';
+import { showToast, TextField } from '../common';
+import { FormSheet } from './FormSheet';
 
 export function OwnDetailsSheet({ onClose }: { onClose: () => void }) {
   const t = useStrings('accounts');
