@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { instantSchema } from '../common/fields';
 
-export const CHARGE_KINDS = ['fee', 'extra', 'discount'] as const;
+const CHARGE_KINDS = ['fee', 'extra', 'discount'] as const;
 
 export const lineItemSchema = z.object({
   id: z.string(),

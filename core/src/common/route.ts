@@ -39,7 +39,6 @@ export const errorBodySchema = z.object({
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
 });
-export type ErrorBody = z.output<typeof errorBodySchema>;
 
 export function getPathParameterNames(route: Route): string[] {
   return route.path

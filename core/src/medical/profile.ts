@@ -11,7 +11,7 @@ export function isNoneAnswer(text: string): boolean {
   return NONE_PATTERN.test(text.trim());
 }
 
-export function includesAllergy(allergies: readonly string[] | null, allergy: string): boolean {
+function includesAllergy(allergies: readonly string[] | null, allergy: string): boolean {
   return (allergies ?? []).some((candidate) => candidate.toLowerCase() === allergy.toLowerCase());
 }
 

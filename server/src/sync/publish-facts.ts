@@ -7,7 +7,7 @@ import { publishEvent } from '../platform/realtime/publish';
 const MAX_FACTS_PER_EVENT = 50;
 
 /** Makes every connected staff phone pull, after the current transaction commits. */
-export function requestPull(context: ActorContext): void {
+function requestPull(context: ActorContext): void {
   publishEvent(context, { orgId: context.actor.orgId, channel: SYNC_CHANNEL }, { type: 'sync.changed' });
 }
 
