@@ -1,31 +1,18 @@
 import { getWinningMarks } from '@bunkbell/core/rollcall/marks';
 import { randomUUID } from 'node:crypto';
-import initSqlJs from 'sql.js';
 import { createDeviceDatabase } from '../../app/src/storage/device-database';
 import { createTimestamp } from '../../app/src/sync/corrected-clock';
 import { listFactEntries } from '../../app/src/sync/fact-index';
 import { LocalCamp } from '../../app/src/sync/local-camp';
 import { createSyncEngine } from '../../app/src/sync/sync-engine';
-
-const { Database } = await initSqlJs();
-
-function createSqlDriver(sqlite) {
-  return {
-    execAsync: async (source) => void sqlite.exec(source),
-    runAsync: async (source, parameters) => sqlite.run(source, parameters),
-    async getAllAsync(source, parameters) {
-      const [{ columns, values } = { values: [] }] = sqlite.exec(source, parameters);
-      return values.map((row) => Object.fromEntries(columns.map((column, index) => [column, row[index]])));
-    },
-  };
-}
+import { createSqlDriver } from './sql-driver';
 
 /**
  * The app's own storage and sync code on an in-memory SQLite database, signed in as `user` and synced once.
  * Set `clockErrorMs` to make its clock wrong, and `interceptRequest(send, route)` to drop, delay or repeat requests.
  */
 export async function createSimulatedPhone(server, user) {
-  const driver = createSqlDriver(new Database());
+  const driver = await createSqlDriver();
   const database = await createDeviceDatabase(driver);
   const getDeviceTimeMs = () => server.clock.now().getTime() + phone.clockErrorMs;
 
