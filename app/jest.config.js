@@ -17,7 +17,10 @@ const BABEL_DIRECTORIES = [
 ];
 
 function createProject(platform) {
-  const babelOptions = { presets: ['babel-preset-expo'], caller: { name: 'metro', platform, engine: 'hermes' } };
+  const babelOptions = {
+    presets: [require.resolve('babel-preset-expo')],
+    caller: { name: 'metro', platform, engine: 'hermes' },
+  };
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
