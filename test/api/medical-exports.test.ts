@@ -70,7 +70,7 @@ test('the kitchen sheet lists a child whose allergies are unanswered', async () 
   expect(await readPdf(exportKitchenSheet, camp.session)).toContain('Łucja Nowak Not answered');
 });
 
-test('changes, downloads and exports are audited', async () => {
+test('changes, downloads and exports are audited, without the kind of change', async () => {
   await camp.saveProfile({ conditions: 'Asthma' });
   await camp.addOrder();
   await uploadVisit();
@@ -81,9 +81,9 @@ test('changes, downloads and exports are audited', async () => {
 
   expect(entries.map(({ action }) => action).sort()).toEqual([
     'medicalRecord.exported',
-    'medicalRecord.orderCreated',
     'medicalRecord.updated',
-    'medicalRecord.visitLogged',
+    'medicalRecord.updated',
+    'medicalRecord.updated',
     'session.medicalEntriesDownloaded',
     'session.medicalRecordsDownloaded',
   ]);

@@ -1,10 +1,10 @@
 import type { medicalRoutes } from '@bunkbell/core/medical/routes';
 import { sql } from 'kysely';
 import type { HandlerInput } from '../platform/area';
-import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
+import { auditRecordChanges } from './audit-changes';
 import { lockChildren } from './locks';
 import { loadProfile } from './read-profile';
 
@@ -71,7 +71,7 @@ export function declineMedication(
       action: { label: 'Read the note', screenPath: `/child/${childId}/medical` },
     };
     await notifyGuardians(context, [{ childId, content }]);
-    await recordAudit(context, { action: 'medicalRecord.requestDeclined', subjectId: childId });
+    await auditRecordChanges(context, [childId]);
     return {};
   });
 }

@@ -11,9 +11,9 @@ import { uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import { isGuardianOf } from '../platform/access/resources';
-import { recordAudit } from '../platform/audit';
 import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
 import { notifyGuardians } from '../platform/recipients';
+import { auditRecordChanges } from './audit-changes';
 import { assertNoEditConflict } from './edit-conflicts';
 import { notifyMedics } from './notify-medics';
 import { lockChildren } from './locks';
@@ -87,7 +87,7 @@ async function recordChange(context: ActorContext, stored: MedicalProfile, answe
     .insertInto('medicalChanges')
     .values({ orgId, childId, byUserId: userId, at, before, after: JSON.stringify(answers), isUnseen })
     .execute();
-  await recordAudit(context, { action: 'medicalRecord.updated', subjectId: childId });
+  await auditRecordChanges(context, [childId]);
   await notifyGuardians(context, [{ childId }]);
   if (isUnseen) {
     await notifyMedics(context, orgId, {

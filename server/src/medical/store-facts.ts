@@ -3,10 +3,10 @@ import { buildDoses } from '@bunkbell/core/medical/doses';
 import type { ClinicVisit, ClinicVisitInput, DoseRecord, DoseRecordInput } from '@bunkbell/core/medical/facts';
 import { sortBy, uniqBy } from 'es-toolkit';
 import { sql } from 'kysely';
-import { recordAudit } from '../platform/audit';
 import { getToday, type ActorContext } from '../platform/context';
 import { matchAny } from '../platform/database/queries';
 import type { Upload } from '../sync/fact-store';
+import { auditRecordChanges } from './audit-changes';
 import { lockChildren } from './locks';
 import { notifyMedics } from './notify-medics';
 import { selectOrders } from './read-doses';
@@ -57,8 +57,10 @@ async function insertFacts(
     .onConflict((conflict) => conflict.doNothing())
     .returning(['id', 'childId'])
     .execute();
-  const action = table === 'doseRecords' ? 'medicalRecord.doseRecorded' : 'medicalRecord.visitLogged';
-  await recordAudit(context, ...insertedRows.map(({ childId }) => ({ action, subjectId: childId }) as const));
+  await auditRecordChanges(
+    context,
+    insertedRows.map(({ childId }) => childId),
+  );
   return new Set(insertedRows.map(({ id }) => id));
 }
 

@@ -1,24 +1,20 @@
-import { recordAudit } from '../platform/audit';
 import { runInTransaction, type ActorContext } from '../platform/context';
+import { auditRecordChanges } from './audit-changes';
 
 /** Runs `writeRows`, and audits each child whose row it changed. */
 function runAuditedWrite(
   outerContext: ActorContext,
-  verb: string,
   writeRows: (db: ActorContext['db']) => Promise<{ childId: string | null }[]>,
 ) {
   return runInTransaction(outerContext, async (context) => {
     const childIds = new Set((await writeRows(context.db)).flatMap(({ childId }) => childId ?? []));
-    await recordAudit(
-      context,
-      ...[...childIds].map((subjectId) => ({ action: `medicalRecord.${verb}` as const, subjectId })),
-    );
+    await auditRecordChanges(context, [...childIds]);
     return {};
   });
 }
 
 export function markChangeSeen(context: ActorContext, { id }: { id: string }) {
-  return runAuditedWrite(context, 'changeSeen', (db) =>
+  return runAuditedWrite(context, (db) =>
     db
       .updateTable('medicalChanges')
       .set({ isUnseen: false })
@@ -30,7 +26,7 @@ export function markChangeSeen(context: ActorContext, { id }: { id: string }) {
 }
 
 export function reviewDoseRecords(context: ActorContext, { recordIds }: { recordIds: string[] }) {
-  return runAuditedWrite(context, 'alertReviewed', (db) =>
+  return runAuditedWrite(context, (db) =>
     db
       .insertInto('doseReviews')
       .columns(['recordId', 'childId'])
@@ -42,7 +38,7 @@ export function reviewDoseRecords(context: ActorContext, { recordIds }: { record
 }
 
 export function setMustSeeMedic(context: ActorContext, { id, mustSeeMedic }: { id: string; mustSeeMedic: boolean }) {
-  return runAuditedWrite(context, mustSeeMedic ? 'leavingFlagSet' : 'leavingFlagCleared', (db) =>
+  return runAuditedWrite(context, (db) =>
     db
       .updateTable('registrations')
       .set({ mustSeeMedic })

@@ -4,10 +4,10 @@ import type { medicalRoutes } from '@bunkbell/core/medical/routes';
 import { isEqual } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { HandlerInput } from '../platform/area';
-import { recordAudit } from '../platform/audit';
 import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
 import { ForbiddenError, RuleError } from '../platform/errors';
 import { notifyGuardians } from '../platform/recipients';
+import { auditRecordChanges } from './audit-changes';
 import { selectOrders } from './read-doses';
 import { confirmMedication } from './medication-requests';
 
@@ -28,14 +28,6 @@ function buildOrderInsert(context: ActorContext, order: NewOrder) {
     .values({ ...order, times: order.prn ? [] : order.times, orgId, byUserId: userId, createdAt: getNow(context) });
 }
 
-function auditOrder(context: ActorContext, verb: string, order: Pick<MedicationOrder, 'id' | 'childId'>) {
-  return recordAudit(context, {
-    action: `medicalRecord.${verb}`,
-    subjectId: order.childId,
-    details: { orderId: order.id },
-  });
-}
-
 function createOrderEndedError(): RuleError {
   return new RuleError('order_ended', 'This order has already been changed or stopped. Check the child’s record.');
 }
@@ -49,7 +41,7 @@ export function createOrder(outerContext: ActorContext, input: HandlerInput<type
       .executeTakeFirst();
     if (insertedOrder) {
       await confirmMedication(context, { childId: fields.childId, lineId: id, requestId, sessionId });
-      await auditOrder(context, 'orderCreated', insertedOrder);
+      await auditRecordChanges(context, [insertedOrder.childId]);
     }
     return lockOrder(context, id);
   });
@@ -87,7 +79,7 @@ export function changeOrder(outerContext: ActorContext, input: HandlerInput<type
       .execute();
     await buildOrderInsert(context, replacement).execute();
     await confirmMedication(context, { childId, lineId, requestId, sessionId });
-    await auditOrder(context, 'orderChanged', replacement);
+    await auditRecordChanges(context, [replacement.childId]);
     return lockOrder(context, replacementId);
   });
 }
@@ -103,7 +95,7 @@ export function stopOrder(outerContext: ActorContext, { id, reason }: HandlerInp
       .where('id', '=', id)
       .execute();
     await notifyGuardians(context, [{ childId: order.childId }]);
-    await auditOrder(context, 'orderStopped', order);
+    await auditRecordChanges(context, [order.childId]);
     return lockOrder(context, id);
   });
 }
