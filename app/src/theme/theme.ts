@@ -1,16 +1,26 @@
-import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { Appearance, StyleSheet, useWindowDimensions } from 'react-native';
+import { create } from 'zustand';
 import { useDisplayStore } from '../store/display-store';
 import { usePreferencesStore } from '../store/preferences-store';
 import { COLORS, type Colors } from './colors';
 import { SIZES } from './tokens';
 
-export function useThemeName(): 'light' | 'dark' {
-  const systemScheme = useColorScheme();
-  const preference = usePreferencesStore((preferences) => preferences.theme);
-  const isSilentMode = useDisplayStore((display) => display.isSilentMode);
-  const preferredScheme = preference === 'system' ? systemScheme : preference;
-  return isSilentMode || preferredScheme === 'dark' ? 'dark' : 'light';
+function resolveThemeName(): 'light' | 'dark' {
+  const preference = usePreferencesStore.getState().theme;
+  const preferredScheme = preference === 'system' ? Appearance.getColorScheme() : preference;
+  return useDisplayStore.getState().isSilentMode || preferredScheme === 'dark' ? 'dark' : 'light';
 }
+
+// One store for all components: in the browser, `useColorScheme` resubscribes on every render and can miss a change.
+export const useThemeName = create(resolveThemeName);
+
+function updateThemeName(): void {
+  useThemeName.setState(resolveThemeName());
+}
+
+Appearance.addChangeListener(updateThemeName);
+usePreferencesStore.subscribe(updateThemeName);
+useDisplayStore.subscribe(updateThemeName);
 
 export function useColors(): Colors {
   return COLORS[useThemeName()];

@@ -15,7 +15,7 @@ export { Logo } from './Logo';
 export { Notice } from './Notice';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
-export { ErrorState, QueryView, Skeleton } from './QueryView';
+export { QueryView, Skeleton } from './QueryView';
 export { PendingScreen, Screen } from './Screen';
 export { Segmented, type Option } from './Segmented';
 export { SelectField } from './SelectField';
