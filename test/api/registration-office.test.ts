@@ -6,6 +6,7 @@ import { createCamp } from '../support/camp';
 import { addOpenSession, createRegistrationForm, GRANDMOTHER, THEO } from '../support/registration-form';
 import { useTestServer } from '../support/use-test-server';
 
+const UNCLE = { name: 'Ike Okafor', relationship: 'Uncle', phone: '07700 900456' };
 const { listRegistrations, getRegistrationDetail, exportRegistrations, registerLateArrival } = registrationRoutes;
 const server = useTestServer();
 let camp;
@@ -155,6 +156,20 @@ describe('late arrival', () => {
         registrations: [{ status: 'accepted', consents: [], balanceMinor: 30_000 }],
       },
     ]);
+  });
+
+  test.each([
+    ['gives a child on record their first emergency contact', [], [GRANDMOTHER]],
+    ['keeps the emergency contacts that the guardians gave', [UNCLE], [UNCLE]],
+  ])('a late arrival %s', async (_title, storedContacts, expectedContacts) => {
+    const { id } = await camp.addChild({ emergencyContacts: JSON.stringify(storedContacts) });
+
+    await requestLateArrival({ childId: id, child: undefined, emergencyContacts: [GRANDMOTHER] });
+
+    expect(await camp.parent.call(registrationRoutes.getChild, { id })).toMatchObject({
+      emergencyContacts: expectedContacts,
+      registrations: [{ status: 'accepted' }],
+    });
   });
 
   test('a late arrival does not pass the waitlist', async () => {

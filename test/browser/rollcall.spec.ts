@@ -1,7 +1,11 @@
 import { expect, getButton, getField, getVisibleText, test } from '../support/browser-test';
 import { addOtters, getMarkToggle, getOttersTile, goOffline, markChildren } from '../support/roll-call-page';
 
-test('two people who open an overdue roll call share it live, and an Absent reaches the coordinator', async ({ camp, openApp, server }) => {
+test('two people who open an overdue roll call share it live, and an Absent reaches the coordinator', async ({
+  camp,
+  openApp,
+  server,
+}) => {
   server.clock.setTime('2027-07-10T07:20:00Z');
   const { children } = await addOtters(camp, 2, { rollCallTimes: ['08:00'] });
   const staffPage = await openApp(camp.staff, '/today');
@@ -33,9 +37,17 @@ test('finishing points out the unmarked, and the roll call can be read afterward
   await expect(getButton(page, /Otters.*1\spresent.*1 not marked/)).toBeVisible();
 });
 
-test('at 02:00 UTC on 11 July, Today in a Chicago camp is 10 July on a phone in Auckland', async ({ camp, openApp, server }) => {
+test('at 02:00 UTC on 11 July, Today in a Chicago camp is 10 July on a phone in Auckland', async ({
+  camp,
+  openApp,
+  server,
+}) => {
   server.clock.setTime('2027-07-11T02:00:00Z');
-  await server.db.updateTable('organisations').set({ timezone: 'America/Chicago' }).where('id', '=', camp.orgId).execute();
+  await server.db
+    .updateTable('organisations')
+    .set({ timezone: 'America/Chicago' })
+    .where('id', '=', camp.orgId)
+    .execute();
   await addOtters(camp, 1, { startDate: '2027-07-08', endDate: '2027-07-14' });
 
   const page = await openApp(camp.staff, '/today', { timezoneId: 'Pacific/Auckland' });
@@ -47,7 +59,11 @@ test('offline, a search ignores accents and leads to a card with a contact to ca
   const { session, group } = await addOtters(camp, 0);
   const room = await camp.addRoom(session);
   const emergencyContacts = JSON.stringify([{ name: 'Ruth Bell', relationship: 'Aunt', phone: '07700 900123' }]);
-  const searches = [['diaz', 'Rosa', 'Díaz'], ['lucja', 'Łucja', 'Nowak'], ['o’fen', 'Finn', "O'Fennwick"]];
+  const searches = [
+    ['diaz', 'Rosa', 'Díaz'],
+    ['lucja', 'Łucja', 'Nowak'],
+    ['o’fen', 'Finn', "O'Fennwick"],
+  ];
   for (const [, firstName, lastName] of searches) {
     await camp.addChild({ session, groupId: group.id, roomId: room.id, firstName, lastName, emergencyContacts });
   }
@@ -57,7 +73,7 @@ test('offline, a search ignores accents and leads to a card with a contact to ca
   const results = getButton(page, /Otters · Birch 1/);
 
   for (const [query, firstName, lastName] of searches) {
-    await getField(page, 'Search by name, group or room').fill(query);
+    await getField(page, 'Name, group or room').fill(query);
     await expect(results).toHaveText([new RegExp(`${firstName} ${lastName}`)]);
   }
   await results.click();

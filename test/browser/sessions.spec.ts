@@ -1,10 +1,14 @@
 import { expect, getButton, getField, getVisibleText, test } from '../support/browser-test';
 import { WIDE_VIEWPORT } from '../support/chromium';
 
-test('the sidebar opens Sessions from a tab', async ({ camp, openApp }) => {
+test('the browser’s Back returns to the previous sidebar screen', async ({ camp, openApp }) => {
   const page = await openApp(camp.admin, '/account', { viewport: WIDE_VIEWPORT });
+  for (const name of ['Sessions', 'People']) {
+    await getButton(page.getByRole('navigation'), name).click();
+    await page.getByRole('heading', { name }).waitFor();
+  }
 
-  await getButton(page.getByRole('navigation'), 'Sessions').click();
+  await page.goBack();
 
   await expect(page.getByRole('heading', { name: 'Sessions' })).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { CommonActions, type NavigationState } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
 import { ScrollView } from 'react-native';
 import { Button, GradientPanel, Icon, Logo, Row, Text, Touchable } from '../components/common';
 import { useStrings } from '../i18n/useStrings';
@@ -9,10 +10,16 @@ import { MenuBadge } from './MenuBadge';
 import { navigationRef, openScreen } from './navigate';
 import { findMenuEntry, useMenus, useSide, type MenuItem } from './screen-registry';
 
+/** Closes detail screens and forms, and keeps earlier sidebar screens below for the browser's Back. */
 function openMenuItem({ name, tab }: MenuItem): void {
-  if (tab) return openScreen(name);
-  const tabsRoutes = navigationRef.getRootState()?.routes.slice(0, 1) ?? [];
-  navigationRef.dispatch(CommonActions.reset({ index: 1, routes: [...tabsRoutes, { name }] } as NavigationState));
+  const state = navigationRef.getRootState();
+  if (tab || !state) return openScreen(name);
+  const keptRoutes = state.routes.filter(
+    (route, index) => index === 0 || (route.name !== name && findMenuEntry(route.name)?.sidebar),
+  );
+  // The state keeps its key. With a new one, the browser's history entry would be replaced instead of added to.
+  const routes = [...keptRoutes, { name, key: randomUUID() }];
+  navigationRef.dispatch(CommonActions.reset({ ...state, index: keptRoutes.length, routes }));
 }
 
 /** The names of the open screens, from the bottom of the stack, with the current tab in place of the tab navigator. */
@@ -21,12 +28,15 @@ function listOpenScreenNames(state: NavigationState | undefined): string[] {
 }
 
 /** The sidebar item that the open screens belong to: their own, or else one of their area, or else Manage or the tab. */
-function findCurrentItem(items: MenuItem[], [tabName, firstScreenName]: string[]): MenuItem | undefined {
+function findCurrentItem(items: MenuItem[], [tabName, ...screenNames]: string[]): MenuItem | undefined {
+  const [firstScreenName] = screenNames;
+  const topmostItem = screenNames.flatMap((screenName) => items.filter(({ name }) => name === screenName)).at(-1);
   const area = APP_AREAS.find(({ screens }) => firstScreenName !== undefined && firstScreenName in screens);
   const areaItems = items.filter(({ name }) => area && name in area.screens);
   const isManageScreen = firstScreenName !== undefined && findMenuEntry(firstScreenName)?.manage !== undefined;
   return (
-    areaItems.find(({ name }) => name === firstScreenName || name === tabName) ??
+    topmostItem ??
+    areaItems.find(({ name }) => name === tabName) ??
     areaItems[0] ??
     items.find(({ name }) => isManageScreen && name === 'Manage') ??
     items.find(({ name }) => name === tabName)

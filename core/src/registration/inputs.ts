@@ -61,7 +61,7 @@ export type Submission = z.output<typeof submissionSchema>;
 
 export const lateArrivalSchema = registrationTargetSchema.safeExtend({
   parentId: idSchema,
-  /** For a new child. A child on record keeps the contacts that their guardians gave. */
+  /** Ignored for a child on record whose guardians have given contacts. */
   emergencyContacts: emergencyContactsSchema.optional(),
 });
 export type LateArrival = z.output<typeof lateArrivalSchema>;

@@ -76,7 +76,11 @@ export const officeRoutes = {
     access: ['coordinator'],
     input: z.object({ id: idSchema, ...pageInputFields }),
     references: { id: 'user' },
-    output: createPageSchema(childSchema.pick({ id: true, firstName: true, lastName: true, dob: true })),
+    output: createPageSchema(
+      childSchema
+        .pick({ id: true, firstName: true, lastName: true, dob: true })
+        .extend({ hasEmergencyContacts: z.boolean() }),
+    ),
   },
   registerLateArrival: {
     method: 'POST',

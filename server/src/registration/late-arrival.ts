@@ -5,6 +5,7 @@ import { recordAudit } from '../platform/audit';
 import type { ActorContext, Context } from '../platform/context';
 import { BadInputError, RuleError } from '../platform/errors';
 import { createRegistration } from './create-registration';
+import { HAS_EMERGENCY_CONTACTS } from './read-children';
 import { registerOnce } from './register-once';
 import { buildNewChild } from './write-children';
 
@@ -25,6 +26,14 @@ export async function registerLateArrival(outerContext: ActorContext, arrival: L
   return registerOnce(outerContext, arrival, async (context, session, knownChild) => {
     if (session.status === 'closed') {
       throw new RuleError('session_closed', `${session.name} is closed.`);
+    }
+    if (knownChild && emergencyContacts) {
+      await context.db
+        .updateTable('children')
+        .set({ emergencyContacts: JSON.stringify(emergencyContacts) })
+        .where('id', '=', knownChild.id)
+        .where((builder) => builder.not(HAS_EMERGENCY_CONTACTS))
+        .execute();
     }
     const child = knownChild ?? buildNewChild(context, parentId, { ...arrival.child, emergencyContacts });
     const status = countAvailablePlaces(session) > 0 ? 'accepted' : 'waitlisted';

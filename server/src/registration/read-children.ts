@@ -10,6 +10,8 @@ import { fetchPage, matchAny } from '../platform/database/queries';
 import { ForbiddenError } from '../platform/errors';
 import { selectRegistrations } from './read-registrations';
 
+export const HAS_EMERGENCY_CONTACTS = sql<boolean>`emergency_contacts <> '[]'`;
+
 function selectChildren(context: Context) {
   return context.db
     .selectFrom('children')
@@ -70,7 +72,7 @@ export async function getChild(context: Context, { id }: { id: string }): Promis
 export function listParentChildren(context: Context, { id, ...page }: PageInput & { id: string }) {
   const query = context.db
     .selectFrom('children')
-    .select(['id', 'firstName', 'lastName', 'dob'])
+    .select(['id', 'firstName', 'lastName', 'dob', HAS_EMERGENCY_CONTACTS.as('hasEmergencyContacts')])
     .where(isGuardianOf(id, 'id'))
     .orderBy('dob')
     .orderBy('id');

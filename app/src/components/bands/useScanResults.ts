@@ -21,6 +21,7 @@ export function useScanResults({ sessionId, isContinuous, onScan }: ScanRequest,
   const [recordReading] = useState(createRepeatFilter);
   // State alone would let a second code in the same camera frame through.
   const isBusyRef = useRef(false);
+  const queueRef = useRef<Promise<unknown>>(Promise.resolve());
 
   function showResult(nextResult?: ScanResult): string | undefined {
     isBusyRef.current = nextResult?.confirmation !== undefined;
@@ -48,7 +49,7 @@ export function useScanResults({ sessionId, isContinuous, onScan }: ScanRequest,
     }
   }
 
-  async function handleReading(reading: BandReading): Promise<string | undefined> {
+  async function processReading(reading: BandReading): Promise<string | undefined> {
     const match = identifyChild(reading, sessionId);
     // With the child in the key, a band that stays in view counts as new once its link has synced.
     const readingKey = `${reading.bandId} ${match?.child.id}`;
@@ -62,6 +63,14 @@ export function useScanResults({ sessionId, isContinuous, onScan }: ScanRequest,
     if (!sessionId || match.child.sessionId === sessionId) return runHandler(match.child, onScan);
     const message = t('scan.otherSession', { session: match.roster.session.name });
     return runHandler(match.child, () => ({ tone: 'warning', message }));
+  }
+
+  /** In continuous scanning, a band that is read while the previous one is being saved is queued. */
+  function handleReading(reading: BandReading): Promise<string | undefined> {
+    if (!isContinuous) return processReading(reading);
+    const resultText = queueRef.current.then(() => processReading(reading));
+    queueRef.current = resultText.catch(() => undefined);
+    return resultText;
   }
 
   const { child, confirmation } = result ?? {};

@@ -1,5 +1,7 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning';
 import { useStrings } from '../../i18n/useStrings';
 import { SPACING } from '../../theme/tokens';
 import { IconButton } from './Button';
@@ -20,6 +22,19 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const BROWSER_BACK_ACTION_TYPES = ['GO_BACK', 'RESET'];
+
+/** Asks before the browser's Back or reload removes the screen. A sheet may still replace its screen on submit. */
+function BrowserNavigationGuard() {
+  const navigation = useNavigation();
+  useUnloadWarning(true);
+  usePreventRemove(true, ({ data: { action } }) => {
+    if (!BROWSER_BACK_ACTION_TYPES.includes(action.type)) return navigation.dispatch(action);
+    void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(action));
+  });
+  return null;
+}
+
 /** A bottom sheet on a phone, and a centred dialog on a wide screen. */
 export function Sheet({ title, isOpen = true, onClose, hasUnsavedChanges, footer, children }: SheetProps) {
   const t = useStrings('common');
@@ -29,18 +44,21 @@ export function Sheet({ title, isOpen = true, onClose, hasUnsavedChanges, footer
   }
 
   return (
-    <ModalSurface label={title} isOpen={isOpen} onDismiss={() => void dismissSheet()}>
-      <Row justify="space-between" style={styles.header}>
-        <Text variant="figure" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <IconButton icon="close" label={t('close')} onPress={() => void dismissSheet()} />
-      </Row>
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-      {footer ? <Row style={styles.footer}>{footer}</Row> : null}
-    </ModalSurface>
+    <>
+      {Platform.OS === 'web' && isOpen && hasUnsavedChanges && <BrowserNavigationGuard />}
+      <ModalSurface label={title} isOpen={isOpen} onDismiss={() => void dismissSheet()}>
+        <Row justify="space-between" style={styles.header}>
+          <Text variant="figure" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <IconButton icon="close" label={t('close')} onPress={() => void dismissSheet()} />
+        </Row>
+        <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+        {footer ? <Row style={styles.footer}>{footer}</Row> : null}
+      </ModalSurface>
+    </>
   );
 }
 

@@ -125,7 +125,7 @@ export default {
     title: 'Children',
     menuDescription: 'Find a child, their room and who to call',
     subtitle: '{{session}} · {{count}} checked in',
-    search: 'Search by name, group or room',
+    search: 'Name, group or room',
     filter: { all: 'All', ownGroup: 'My group', allergy: 'Allergies', away: 'Not at camp' },
     emptyTitle: 'No children yet',
     emptyText: 'Children appear here once their registration is accepted.',

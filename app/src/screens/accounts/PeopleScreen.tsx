@@ -21,6 +21,7 @@ import {
   TileGrid,
   type TableColumn,
 } from '../../components/common';
+import { useClearedParam } from '../../hooks/useClearedParam';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStrings } from '../../i18n/useStrings';
 import { openScreen, useScreenParams } from '../../navigation/navigate';
@@ -78,6 +79,7 @@ function SendAllButton({ status, count }: { status: 'invited' | 'notInvited'; co
 export default function PeopleScreen() {
   const t = useStrings('accounts');
   const { invite } = useScreenParams<'People'>();
+  useClearedParam('invite');
   const [inviteSheet, setInviteSheet] = useState<{ initialRole?: Role } | undefined>(invite && { initialRole: invite });
   const [search, setSearch] = useState('');
   const [filter, setFilter] = useState<PeopleFilter>('everyone');

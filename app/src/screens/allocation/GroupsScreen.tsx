@@ -16,8 +16,9 @@ import {
   type TableColumn,
 } from '../../components/common';
 import { ChildAvatar } from '../../components/registration/ChildAvatar';
-import { useInitialSheet } from '../../hooks/useInitialSheet';
+import { useClearedParam } from '../../hooks/useClearedParam';
 import { useStrings } from '../../i18n/useStrings';
+import { useScreenParams } from '../../navigation/navigate';
 import { useAllocations } from '../../services/allocation';
 import { GroupSheet } from './GroupSheet';
 
@@ -62,7 +63,9 @@ function GroupCard({ group, members, onPress }: { group: Group; members: Camper[
 function SessionGroups({ session, sessionSelect }: OfficeSessionProps) {
   const t = useStrings('allocation');
   const { data: allocations, error, refetch } = useAllocations(session.id);
-  const [sheet, setSheet] = useState<{ group?: Group } | undefined>(useInitialSheet() ? {} : undefined);
+  const opensAddSheet = useScreenParams<'Groups'>().sheet === 'add';
+  useClearedParam('sheet');
+  const [sheet, setSheet] = useState<{ group?: Group } | undefined>(opensAddSheet ? {} : undefined);
   const { groups = [], campers = [] } = allocations ?? {};
   const listMembers = createMemberLookup(campers, 'group');
   const unusedColour = Object.values(GROUP_COLOURS).find((colour) => groups.every((group) => group.colour !== colour));

@@ -6,8 +6,9 @@ import { joinCamperNames } from '../../components/allocation/describe-allocation
 import { OccupancyPill } from '../../components/allocation/OccupancyPill';
 import { OfficeSessionGate, type OfficeSessionProps } from '../../components/allocation/OfficeSessionGate';
 import { ListRow, ListScreen, Notice, StatTile, TileGrid, type TableColumn } from '../../components/common';
-import { useInitialSheet } from '../../hooks/useInitialSheet';
+import { useClearedParam } from '../../hooks/useClearedParam';
 import { useStrings } from '../../i18n/useStrings';
+import { useScreenParams } from '../../navigation/navigate';
 import { useAllocations } from '../../services/allocation';
 import { useSessions } from '../../services/sessions';
 import { CopyRoomsSheet } from './CopyRoomsSheet';
@@ -16,7 +17,9 @@ import { AddRoomsSheet, EditRoomSheet } from './RoomSheets';
 function SessionRooms({ session, sessionSelect }: OfficeSessionProps) {
   const t = useStrings('allocation');
   const { data: allocations, error, refetch } = useAllocations(session.id);
-  const [openSheet, setOpenSheet] = useState<'add' | 'copy' | Room | undefined>(useInitialSheet() ? 'add' : undefined);
+  const opensAddSheet = useScreenParams<'Rooms'>().sheet === 'add';
+  useClearedParam('sheet');
+  const [openSheet, setOpenSheet] = useState<'add' | 'copy' | Room | undefined>(opensAddSheet ? 'add' : undefined);
   const hasOtherSessions = (useSessions().data?.length ?? 0) > 1;
   const closeSheet = () => setOpenSheet(undefined);
   const { rooms = [], campers = [] } = allocations ?? {};

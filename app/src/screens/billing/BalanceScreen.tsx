@@ -36,11 +36,11 @@ function RegistrationCard({ balance }: { balance: BalanceSummary }) {
           value={formatMoney(balance.overdueMinor || balance.balanceMinor)}
         />
       )}
-      {canPayOnline && child && isPayable(balance) && (
+      {canPayOnline && isPayable(balance) && (
         <View style={styles.payRow}>
           <Button
             icon="lock-closed"
-            label={t('pay.title', { name: child.firstName })}
+            label={t('pay.title', { name: child?.firstName ?? balance.sessionName })}
             onPress={() => openScreen('RegistrationBalance', { registrationId, sheet: 'pay' })}
           />
         </View>

@@ -69,7 +69,11 @@ export function PaymentSheet({ balance, onSubmit, onClose }: PaymentSheetProps) 
     </Column>
   );
   return (
-    <Sheet title={t('pay.title', { name: balance.child?.firstName ?? '' })} footer={footer} onClose={onClose}>
+    <Sheet
+      title={t('pay.title', { name: balance.child?.firstName ?? balance.sessionName })}
+      footer={footer}
+      onClose={onClose}
+    >
       <Column role="radiogroup" aria-label={t('amount')}>
         {presetAmounts.deposit >= minimumMinor && presetAmounts.deposit < balanceMinor && (
           <RadioCard {...bindChoice('deposit')} trailing={<Amount amountMinor={presetAmounts.deposit} />} />

@@ -5,14 +5,15 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { CHECKOUT_RETURN_TARGET, openCheckout } from '../../device/checkout';
 import { playHaptic } from '../../device/haptics';
-import { useInitialSheet } from '../../hooks/useInitialSheet';
-import { openScreen } from '../../navigation/navigate';
+import { useClearedParam } from '../../hooks/useClearedParam';
+import { openScreen, useScreenParams } from '../../navigation/navigate';
 import { useApiMutation } from '../../services/api-hooks';
 
 /** Follows one payment attempt to its result, which the reply or a refreshed `balance` may be the first to show. */
 export function usePaymentFlow(registrationId: string, balance: Balance | undefined) {
   const createPayment = useApiMutation(balanceRoutes.createPayment);
-  const [isSheetOpen, setIsSheetOpen] = useState(useInitialSheet() === 'pay');
+  const [isSheetOpen, setIsSheetOpen] = useState(useScreenParams<'RegistrationBalance'>().sheet === 'pay');
+  useClearedParam('sheet');
   // Kept until the result is known, so that pressing Pay again after a lost reply cannot charge twice.
   const attemptIdRef = useRef<string | null>(null);
 

@@ -4,7 +4,7 @@ import type { Roster, RosterChild } from '@bunkbell/core/sync/roster';
 import { getRosterIndex } from '@bunkbell/core/sync/roster-index';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useBandScanner } from '../../components/bands/useBandScanner';
-import { Column, ListRow, ListScreen, Pill, SearchField, Segmented } from '../../components/common';
+import { Column, ListRow, ListScreen, Pill, Row, SearchField, Segmented } from '../../components/common';
 import { AllergyFlag } from '../../components/medical/AllergyFlag';
 import { ChildAvatar } from '../../components/registration/ChildAvatar';
 import { describeAllocation } from '../../components/rollcall/describe-roll-call';
@@ -35,16 +35,18 @@ const ChildRow = memo(function ChildRow({ roster, child, isMarkedAbsent }: Child
       subtitle={describeAllocation(roster, child)}
       trailing={
         <Column gap="xs" align="flex-end">
-          {status === 'checkedIn' ? (
-            isMarkedAbsent && <Pill {...MARK_APPEARANCE.absent} label={t('state.absent')} />
-          ) : (
-            <Pill label={t(`awayStatus.${status}`)} />
-          )}
+          {status === 'checkedIn' && isMarkedAbsent && <Pill {...MARK_APPEARANCE.absent} label={t('state.absent')} />}
           {child.hasAllergy && <AllergyFlag />}
         </Column>
       }
       onPress={() => openScreen('ChildCard', { childId: child.id })}
-    />
+    >
+      {status !== 'checkedIn' && (
+        <Row>
+          <Pill label={t(`awayStatus.${status}`)} />
+        </Row>
+      )}
+    </ListRow>
   );
 });
 

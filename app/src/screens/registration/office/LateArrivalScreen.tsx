@@ -15,11 +15,13 @@ import { replaceScreen, useScreenParams } from '../../../navigation/navigate';
 import { useApiMutation, useApiQuery } from '../../../services/api-hooks';
 import { useSession } from '../../../services/sessions';
 
+const NEW_CHILD_CHOICE = { childId: '', needsContact: true };
+
 interface ChildChoiceProps {
   parentId: string;
   /** Empty for a child who is not on record. */
   value: string;
-  onChange: (childId: string) => void;
+  onChange: (choice: { childId: string; needsContact: boolean }) => void;
 }
 
 function ChildChoice({ parentId, value, onChange }: ChildChoiceProps) {
@@ -35,10 +37,10 @@ function ChildChoice({ parentId, value, onChange }: ChildChoiceProps) {
           label={getFullName(child)}
           description={t('child.born', { date: formatDate(child.dob) })}
           isSelected={value === child.id}
-          onSelect={() => onChange(child.id)}
+          onSelect={() => onChange({ childId: child.id, needsContact: !child.hasEmergencyContacts })}
         />
       ))}
-      <RadioCard label={t('register.newChild')} isSelected={value === ''} onSelect={() => onChange('')} />
+      <RadioCard label={t('register.newChild')} isSelected={value === ''} onSelect={() => onChange(NEW_CHILD_CHOICE)} />
     </Column>
   );
 }
@@ -51,12 +53,18 @@ export default function LateArrivalScreen() {
   const registerLateArrival = useApiMutation(officeRoutes.registerLateArrival);
   const form = useForm({
     schema: lateArrivalSchema,
-    initialValues: { parentId: '', childId: '', child: toChildFormValues(), emergencyContacts: [BLANK_CONTACT] },
-    toInput: ({ parentId, childId, ...newChild }) => ({
+    initialValues: {
+      parentId: '',
+      ...NEW_CHILD_CHOICE,
+      child: toChildFormValues(),
+      emergencyContacts: [BLANK_CONTACT],
+    },
+    toInput: ({ parentId, childId, child, needsContact, emergencyContacts }) => ({
       id,
       sessionId,
       parentId,
-      ...(childId ? { childId } : newChild),
+      ...(childId ? { childId } : { child }),
+      ...(needsContact && { emergencyContacts }),
     }),
     onSubmit: async (input) => {
       const registration = await registerLateArrival(input);
@@ -81,13 +89,13 @@ export default function LateArrivalScreen() {
         label={t('common:role.parent')}
         hint={t('lateArrival.parentHint')}
         {...form.bindField('parentId')}
-        onChange={(parentId) => form.setValues({ parentId, childId: '' })}
+        onChange={(parentId) => form.setValues({ parentId, ...NEW_CHILD_CHOICE })}
       />
       <Section title={t('child.title')}>
-        <ChildChoice parentId={form.values.parentId} {...form.bindField('childId')} />
+        <ChildChoice parentId={form.values.parentId} value={form.values.childId} onChange={form.setValues} />
         {form.values.childId === '' && <ChildFields bindField={form.bindField} />}
       </Section>
-      {form.values.childId === '' && (
+      {form.values.needsContact && (
         <Section title={t('lateArrival.contact')}>
           <ContactInputs bindInput={(name) => form.bindField(`emergencyContacts.0.${name}`)} />
         </Section>
