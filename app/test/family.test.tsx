@@ -57,9 +57,8 @@ test('a registration draft survives a restart without reaching unencrypted stora
 
 test('paying from the Balance sheet opens the receipt', async () => {
   await launchApp('parent', '/balance');
-  await pressButton(/Theo/);
 
-  await pressButton('Pay');
+  await pressButton('Pay for Theo');
   await pressButton('Pay £200.00');
 
   expect(await screen.findByText('Payment received')).toBeVisible();
