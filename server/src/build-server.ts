@@ -2,7 +2,7 @@ import { LIMITS } from '@bunkbell/core/common/limits';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
-import fastify, { type FastifyInstance } from 'fastify';
+import fastify, { LogController, type FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
 import { AREAS } from './areas';
 import type { Context } from './platform/context';
@@ -11,6 +11,7 @@ import { registerRoutes } from './platform/http/register-routes';
 import { registerSecurityHeaders } from './platform/http/security-headers';
 import { registerWebApp } from './platform/http/web-app';
 import { startWorker } from './platform/jobs/worker';
+import { logCompletedRequest } from './platform/logger';
 import { openContext, type ContextOptions } from './platform/open-context';
 import { startEventListener } from './platform/realtime/event-listener';
 import { SocketRegistry } from './platform/realtime/socket-registry';
@@ -46,6 +47,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   const sockets = new SocketRegistry();
   const http = fastify({
     loggerInstance: options.log,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: LIMITS.jsonBodyBytes,
     trustProxy: options.trustedProxies ?? false,
@@ -54,6 +56,7 @@ export async function buildServer(options: ServerOptions): Promise<Server> {
   });
 
   allowEmptyJsonBodies(http);
+  http.addHook('onResponse', logCompletedRequest);
   registerErrorReplies(http, AREAS);
   await registerSecurityHeaders(http, options.publicUrl);
   await http.register(compress, {

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
@@ -18,4 +18,10 @@ export function createLogger(level: LevelWithSilent, destination?: DestinationSt
     }),
   };
   return pino({ level, serializers }, destination);
+}
+
+/** One line per request, in place of Fastify's two. */
+export function logCompletedRequest(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
+  request.log.info({ req: request, status: reply.statusCode, durationMs: Math.round(reply.elapsedTime) }, 'request');
+  done();
 }

@@ -9,8 +9,7 @@ const CONNECTION_TIMEOUT_MS = 14_000;
 const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
 
 // Rows carry the API's own representations: calendar dates and instants as ISO strings, counts and sums as numbers.
-const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (text: string) => Date;
-pg.types.setTypeParser(TIMESTAMPTZ, (text) => new Date(parseTimestamp(text)).toISOString());
+pg.types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
 pg.types.setTypeParser(DATE, String);
 pg.types.setTypeParser(INT8, Number);
 pg.types.setTypeParser(NUMERIC, Number);
