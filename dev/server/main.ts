@@ -34,7 +34,6 @@ function startExpo(apiUrl: string) {
         EXPO_PUBLIC_SERVER_URL: apiUrl,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
-        EXPO_NO_METRO_LAZY: '1',
       },
     },
   );

@@ -27,7 +27,9 @@ export async function markChildren(scope, children, state = 'Present') {
 /** Cuts the network once the app has cached itself and downloaded the camp. The page must allow service workers. */
 export async function goOffline(page) {
   await getOttersTile(page).waitFor();
-  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), { timeout: 30_000 }).toBe(true);
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null), { timeout: 30_000 })
+    .toBe(true);
   await page.context().setOffline(true);
   await expect(getVisibleText(page, /^No signal/)).toBeVisible();
 }

@@ -44,7 +44,8 @@ export function restartSync(): void {
 export async function countOutboxRecords(): Promise<number> {
   const isLoading = () => abortController?.signal.aborted === false && useCampStore.getState().status === 'loading';
   const deadlineMs = Date.now() + LOAD_TIMEOUT_MS;
-  while (isLoading() && !useTabLockStore.getState().takeOver && Date.now() < deadlineMs) await delay(LOAD_POLL_INTERVAL_MS);
+  while (isLoading() && !useTabLockStore.getState().takeOver && Date.now() < deadlineMs)
+    await delay(LOAD_POLL_INTERVAL_MS);
   return useCampStore.getState().outbox.length;
 }
 

@@ -14,7 +14,9 @@ function describeUnsentEntries(entries: OutboxEntry[]): string {
   // Someone taking a roll call counts their marks, not the record of the roll call itself.
   const markCount = entries.filter(({ kind }) => kind === 'rollMarks').length;
   const isRollCallOnly = markCount > 0 && entries.every(({ kind }) => kind === 'rollMarks' || kind === 'rollCalls');
-  return isRollCallOnly ? t('sync:banner.savedMarks', { count: markCount }) : t('sync:banner.savedRecords', { count: entries.length });
+  return isRollCallOnly
+    ? t('sync:banner.savedMarks', { count: markCount })
+    : t('sync:banner.savedRecords', { count: entries.length });
 }
 
 /** A field screen's `banner`. It shows nothing while records are reaching the server. */
