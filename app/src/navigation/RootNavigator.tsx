@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { queryClient } from '../services/query-client';
+import { useCampStore } from '../store/camp-store';
 import { usePreferencesStore } from '../store/preferences-store';
 import { useIsWide } from '../theme/theme';
 import { FloatingTabBar } from './FloatingTabBar';
@@ -54,7 +55,11 @@ function prefetchFieldScreens(screens: RegisteredScreen[]): void {
 
 export function RootNavigator() {
   const screens = useAccessibleScreens();
-  useEffect(() => prefetchFieldScreens(screens), [screens]);
+  // The device database's own code loads first, because the visible screen waits for it.
+  const isCampLoading = useCampStore((camp) => camp.status === 'loading');
+  useEffect(() => {
+    if (!isCampLoading) prefetchFieldScreens(screens);
+  }, [screens, isCampLoading]);
   const stackScreens = screens.filter((screen) => !screen.menu?.tab);
   return (
     // `lastUnhandled` opens a link that needed a sign-in as soon as the user has signed in.
