@@ -73,7 +73,8 @@ export function registerSocketRoute(
       sendEvent(socket, { type: 'authenticated' });
     }
 
-    async function handleFrame(frame: ClientFrame): Promise<void> {
+    async function handleFrame(data: Buffer): Promise<void> {
+      const frame = parseClientFrame(data);
       if (frame.type === 'auth') return handleAuthFrame(frame.token);
       if (!subscriber) throw new SignedOutError();
       if (frame.type === 'ping') {
@@ -99,7 +100,7 @@ export function registerSocketRoute(
 
     socket.on('message', (data: Buffer) => {
       if (runInOrder.pendingCount > MAX_PENDING_FRAMES) return socket.terminate();
-      runInOrder(() => handleFrame(parseClientFrame(data))).catch(handleFrameError);
+      void runInOrder(() => handleFrame(data).catch(handleFrameError));
     });
     socket.once('close', () => clearTimeout(authenticationTimer));
   });
