@@ -1,6 +1,7 @@
+import { accountsRoutes } from '@bunkbell/core/accounts/routes';
 import { DEMO_SESSION_IDS } from '../../../dev/demo/demo-camp';
 import { DEMO_LOGINS } from '../../../dev/demo/logins';
-import { invitePerson } from '../../support/account-links';
+import { invitePerson, readLinkToken } from '../../support/account-links';
 import { getButton } from '../../support/browser-test';
 
 async function getPersonPath(camp, email) {
@@ -13,10 +14,17 @@ async function createInvitePath(camp) {
   return `/invite?token=${(await invitePerson(camp.server, await camp.signInAs('admin'), invitee)).linkToken}`;
 }
 
+async function createResetPath({ server }) {
+  const { email } = DEMO_LOGINS.newParent;
+  await server.anonymous.call(accountsRoutes.requestPasswordReset, { email });
+  return `/reset-password?token=${await readLinkToken(server, email)}`;
+}
+
 export default [
   { name: 'sign-in', path: '/sign-in' },
   { name: 'forgot-password', path: '/forgot-password' },
   { name: 'accept-invite', path: createInvitePath },
+  { name: 'reset-password', path: createResetPath },
   { name: 'account', login: 'staffParent', path: '/account' },
   {
     name: 'change-password',

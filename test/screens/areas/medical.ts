@@ -41,5 +41,7 @@ export default [
     prepare: (page) => getButton(page, 'Confirm as an order').click(),
   },
   { name: 'visit', login: 'medic', path: createRecordPath('/visit') },
+  { name: 'choose-child', login: 'medic', path: '/medical/visit' },
+  { name: 'edit', login: 'medic', path: createRecordPath('/edit') },
   { name: 'parent', login: 'parent', path: createChildPath('Zara', (id) => `/child/${id}/medical`) },
 ];

@@ -31,6 +31,12 @@ export default [
   createFormEntry('consents', (page) => advanceSteps(page, 1, 5)),
   createFormEntry('review', (page) => advanceToReview(page, 1)),
   { name: 'child', login: 'parent', path: getTheoPath },
+  { name: 'child-contacts', login: 'parent', path: async (camp) => `${await getTheoPath(camp)}/contacts` },
+  {
+    name: 'child-consents',
+    login: 'parent',
+    path: async (camp) => `${await getTheoPath(camp)}/consents/${(await findRegistration(camp, 'Theo')).id}`,
+  },
   { name: 'child-cancel', login: 'parent', path: getTheoPath, prepare: (page) => getButton(page, /^Cancel/).click() },
   {
     name: 'office-list',
