@@ -108,7 +108,11 @@ test('a child with a place can be deleted only after cancelling it', async ({ ca
 
   await getButton(page, 'Cancel Explorers Week').click();
   await getButton(page, 'Yes, cancel it').click();
-  await getButton(page, 'Delete Theo’s details').click();
+  // The button moves and becomes enabled in one frame, and a click within that frame is not a press.
+  await expect(async () => {
+    await getButton(page, 'Delete Theo’s details').click();
+    await expect(getButton(page, 'Delete')).toBeVisible({ timeout: 3000 });
+  }).toPass();
   await getButton(page, 'Delete').click();
 
   await expect(page.getByRole('heading', { name: 'Open for registration' })).toBeVisible();

@@ -1,7 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { declareScreenTests } from './catalogue';
 
+// The minified build, because it is injected into every screen.
+const axeSource = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 /** Runs in the page. Lists text and inputs that cross the right edge, outside a row that is meant to scroll sideways. */
@@ -16,7 +20,7 @@ function findOverflowingContent() {
 }
 
 await declareScreenTests(async (page) => {
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .analyze();

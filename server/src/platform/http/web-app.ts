@@ -17,7 +17,8 @@ export async function registerWebApp(http: FastifyInstance, webAppDirectory: str
   });
   // The service worker's scope ends in a slash.
   for (const url of ['/', '/app']) http.get(url, (_request, reply) => reply.redirect('/app/'));
-  http.get<{ Params: { '*': string } }>('/app/*', ({ params }, reply) =>
+  // The build has already compressed the files.
+  http.get<{ Params: { '*': string } }>('/app/*', { compress: false }, ({ params }, reply) =>
     reply.sendFile(path.extname(params['*']) ? params['*'] : 'index.html'),
   );
 }
