@@ -4,8 +4,9 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { declareScreenTests } from './catalogue';
 
+const require = createRequire(import.meta.url);
 // The minified build, because it is injected into every screen.
-const axeSource = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
+const axeSource = readFileSync(require.resolve('axe-core/axe.min.js'), 'utf8');
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 
 /** Runs in the page. Lists text and inputs that cross the right edge, outside a row that is meant to scroll sideways. */
