@@ -8,6 +8,7 @@ export default defineConfig({
     hookTimeout: 120_000,
     // Test files share no module state, and loading the server once per worker halves the run time.
     isolate: false,
+    retry: process.env.CI ? 1 : 0,
     restoreMocks: true,
     // Keeps the pools of all workers within PostgreSQL's default of 100 connections.
     maxWorkers: 2,

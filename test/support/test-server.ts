@@ -4,6 +4,7 @@ import { runDueJobs } from '@bunkbell/server/platform/jobs/worker';
 import { createLogger } from '@bunkbell/server/platform/logger';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApiCaller } from '../../dev/server/api-caller';
 import { buildDevServer } from '../../dev/server/build-dev-server';
 import { getDatabaseUrl } from '../../dev/server/databases';
@@ -16,6 +17,12 @@ export async function reservePort() {
   const placeholder = createServer().listen(0, '127.0.0.1');
   await once(placeholder, 'listening');
   return { port: placeholder.address().port, releasePort: () => once(placeholder.close(), 'close') };
+}
+
+/** graphile-worker records a job's result after `runOnce` has resolved, and a locked job cannot be rescheduled. */
+async function waitForJobRelease(pool) {
+  const lockedJobsQuery = `select from graphile_worker.jobs where locked_at > now() - interval '5 seconds'`;
+  while ((await pool.query(lockedJobsQuery)).rowCount > 0) await sleep(5);
 }
 
 /** Starts the server with stand-ins on loopback, on a database of its own. Jobs and sweeps run only on request. */
@@ -54,6 +61,7 @@ export async function startTestServer({ databaseName, ...options } = {}) {
         'select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), now())',
       );
       await runDueJobs(server.context, AREAS);
+      await waitForJobRelease(server.context.pool);
     },
     runSweep: (name) => mergeAreaSection(AREAS, 'sweeps')[name](server.context),
     close() {
