@@ -1,23 +1,11 @@
 import { createSignIn } from '@bunkbell/server/platform/access/authenticate';
+import { hasStoredText } from '../support/browser-storage';
 import { expect, getButton, getField, getVisibleText, test as baseTest } from '../support/browser-test';
 import { createMedicalCamp } from '../support/medical-camp';
 import { MEDICAL_MARKER, plantMedicalMarker } from '../support/medical-marker';
 
 const test = baseTest.extend({ camp: async ({ server }, provide) => provide(await createMedicalCamp(server)) });
 const GIVE_LABEL = 'Give Cetirizine to Ben Carter';
-
-/** The bytes of every file in the origin's private file system, which holds the device database, as text. */
-function readDeviceFiles(page) {
-  return page.evaluate(async () => {
-    const texts = [JSON.stringify(localStorage)];
-    const handles = [await navigator.storage.getDirectory()];
-    for (const handle of handles) {
-      if (handle.kind === 'file') texts.push(await (await handle.getFile()).text());
-      else for await (const childHandle of handle.values()) handles.push(childHandle);
-    }
-    return texts.join();
-  });
-}
 
 async function reopenAs(page, user, screenPath) {
   await page.evaluate((token) => localStorage.setItem('bunkbell.token', token), user.token);
@@ -155,8 +143,8 @@ test('only a medic’s device database holds medical text', async ({ camp, openA
     [camp.coordinator, false],
   ]) {
     const page = await openApp(user, '/account');
-    await expect.poll(async () => (await readDeviceFiles(page)).includes('Carter')).toBe(true);
-    expect((await readDeviceFiles(page)).includes(MEDICAL_MARKER)).toBe(holdsMarker);
+    await expect.poll(() => hasStoredText(page, 'Carter')).toBe(true);
+    expect(await hasStoredText(page, MEDICAL_MARKER)).toBe(holdsMarker);
   }
 });
 

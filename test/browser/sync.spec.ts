@@ -1,18 +1,8 @@
+import { hasStoredText } from '../support/browser-storage';
 import { expect, getButton, getVisibleText, test } from '../support/browser-test';
 import { addOtters, getMarkToggle, getOttersTile, goOffline, markChildren } from '../support/roll-call-page';
 
 const INSTALLED_APP = { serviceWorkers: 'allow' };
-
-/** Runs in the page. Concatenates every file that SQLite keeps in the browser's private file system. */
-async function readDatabaseFiles() {
-  const directory = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite', { create: true });
-  const handles = await Array.fromAsync(directory.values());
-  return (await Promise.all(handles.map(async (handle) => (await handle.getFile()).text()))).join('');
-}
-
-async function hasStoredText(page, text) {
-  return (await page.evaluate(readDatabaseFiles)).includes(text);
-}
 
 test('acceptance check 4: 10 marks made offline show on a second device within 10 seconds of reconnecting', async ({
   camp,
@@ -79,7 +69,7 @@ test('signing out with an unsent mark warns first, then erases the downloads and
   await getButton(page, 'Sign out').click();
   await getButton(page, 'Sign out anyway').click();
 
-  await expect(async () => expect(await hasStoredText(page, children[0].lastName)).toBe(false)).toPass();
+  await expect.poll(() => hasStoredText(page, children[0].lastName)).toBe(false);
   expect(await hasStoredText(page, '"state":"excused"')).toBe(true);
 });
 
@@ -107,5 +97,5 @@ test('a 401 at start-up erases the downloads', async ({ camp, openApp, server })
   await page.goto('/app/today');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  await expect(async () => expect(await hasStoredText(page, children[0].lastName)).toBe(false)).toPass();
+  await expect.poll(() => hasStoredText(page, children[0].lastName)).toBe(false);
 });
