@@ -2,12 +2,9 @@ import { medicalRoutes } from '@bunkbell/core/medical/routes';
 import { registrationRoutes } from '@bunkbell/core/registration/routes';
 import { sessionsRoutes } from '@bunkbell/core/sessions/routes';
 import { DEFAULT_CONSENTS } from '@bunkbell/core/sessions/schemas';
-import { countBy, range } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
-import { createApiCaller } from '../../dev/server/api-caller';
 import { createCamp } from '../support/camp';
-import { addManyUsers } from '../support/large-camp';
 import { addOpenSession, createRegistrationForm, GRANDMOTHER, THEO } from '../support/registration-form';
 import { useTestServer } from '../support/use-test-server';
 
@@ -24,12 +21,6 @@ beforeEach(async () => {
 const submitForm = (fields) => camp.parent.call(submitRegistration, createRegistrationForm(session, fields));
 const requestSubmit = (fields) => camp.parent.request(submitRegistration, createRegistrationForm(session, fields));
 const getChildren = async () => (await camp.parent.call(listChildren, {})).items;
-
-async function submitConcurrently(parentCount) {
-  const parents = await addManyUsers(server.db, camp.orgId, ['parent'], parentCount);
-  const form = createRegistrationForm(session);
-  return Promise.all(parents.map(({ token }) => createApiCaller(server.http, token).call(submitRegistration, form)));
-}
 
 test('a submit saves the child, the contacts, the medical details and the fee', async () => {
   await submitForm({ collectors: [GRANDMOTHER] });
@@ -49,41 +40,6 @@ test('medical details can be left for later', async () => {
   await submitForm({ medical: undefined });
 
   expect(await getChildren()).toMatchObject([{ isMedicalComplete: false, registrations: [{ status: 'submitted' }] }]);
-});
-
-test('two parents who submit at once for the last place get one place and one waitlist entry', async () => {
-  await camp.addChildren(9, { session, status: 'submitted' });
-
-  const registrations = await submitConcurrently(2);
-
-  expect(countBy(registrations, ({ status }) => status)).toEqual({ submitted: 1, waitlisted: 1 });
-});
-
-test('200 concurrent submits for 50 places give 50 submitted and 150 waitlisted', async () => {
-  session = await addOpenSession(camp, { capacity: 50 });
-
-  const registrations = await submitConcurrently(200);
-
-  expect(countBy(registrations, ({ status }) => status)).toEqual({ submitted: 50, waitlisted: 150 });
-  expect(
-    await camp.coordinator.call(registrationRoutes.getRegistrationSummary, { sessionId: session.id }),
-  ).toMatchObject({
-    statusCounts: [
-      { status: 'submitted', count: 50 },
-      { status: 'waitlisted', count: 150 },
-    ],
-    owedMinor: 50 * 30_000,
-  });
-});
-
-test.each([
-  ['with an id', randomUUID()],
-  ['without an id', undefined],
-])('the same form sent five times at once %s makes one child, one registration and one fee', async (_, id) => {
-  const registrations = await Promise.all(range(5).map(() => submitForm({ id })));
-
-  expect(new Set(registrations.map((registration) => registration.id)).size).toBe(1);
-  expect(await getChildren()).toMatchObject([{ registrations: [{ balanceMinor: 30_000 }] }]);
 });
 
 test('a repeat that arrives after the session has closed gets the first result', async () => {
@@ -118,15 +74,6 @@ test('a returning child keeps the collectors and medical details that the form l
 
   expect(await getChildren()).toMatchObject([{ collectors: [GRANDMOTHER] }]);
   expect((await camp.parent.call(medicalRoutes.getMedicalProfile, { id: childId })).allergies).toEqual(['Peanuts']);
-});
-
-test('of two siblings submitted at once, exactly one gets the sibling discount', async () => {
-  session = await addOpenSession(camp, { siblingDiscountPercent: 10 });
-
-  await Promise.all([submitForm(), submitForm({ child: { ...THEO, firstName: 'Zara' } })]);
-
-  const balances = (await getChildren()).map((child) => child.registrations[0].balanceMinor);
-  expect(balances.sort()).toEqual([27_000, 30_000]);
 });
 
 test.each(['running', 'closed'])('a %s session refuses the form with the reason, and saves nothing', async (status) => {

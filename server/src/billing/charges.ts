@@ -1,8 +1,12 @@
 import { createPricing, createQuote, type PricedSession, type Pricing } from '@bunkbell/core/billing/quote';
+import { chunk } from 'es-toolkit';
 import { sql } from 'kysely';
 import { getNow, type Context } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { buildHasSiblingSql } from './siblings';
+
+// Keeps a statement within PostgreSQL's limit of 65,535 parameters.
+const LINES_PER_INSERT = 2000;
 
 /** The pricing of a new registration. Store it in `registrations.pricing`, so that it survives the waitlist. */
 export function priceRegistration(session: PricedSession, extraIds: readonly string[] = []): Pricing {
@@ -14,44 +18,62 @@ export function priceRegistration(session: PricedSession, extraIds: readonly str
   return pricing;
 }
 
-async function loadPricings(context: Context, registrationIds: string[]): Promise<{ id: string; pricing: Pricing }[]> {
-  const { rows } = await sql<PricedSession & { id: string; pricing: Pricing | null }>`
-    select registrations.id, pricing, fee_minor, deposit_minor, sibling_discount_percent, extras, due_date, start_date
-    from registrations join sessions on sessions.id = session_id
-    where registrations.id = any(${registrationIds})`.execute(context.db);
-  return rows.map((row) => ({ id: row.id, pricing: row.pricing ?? createPricing(row) }));
+interface UnchargedRegistration extends PricedSession {
+  id: string;
+  orgId: string;
+  pricing: Pricing | null;
+  guardianIds: string[];
+  hasSibling: boolean;
+  /** In the organisation's time zone. */
+  today: string;
 }
 
-async function insertCharges(context: Context, registrationId: string, pricing: Pricing): Promise<void> {
-  // The statement itself drops the sibling discount where it does not apply, which saves a round trip.
-  const { lines } = createQuote(pricing, true);
-  if (lines.length === 0) return;
-  const childId = sql.ref('charged.childId');
-  const keepsLine = lines.some((line) => line.kind === 'discount')
-    ? sql`line.kind <> 'discount' or ${buildHasSiblingSql({ childId })}`
-    : sql`true`;
-  const now = getNow(context);
-  await sql`
-    insert into line_items (org_id, registration_id, kind, purpose, label, amount_minor, due_date, created_at)
-    select charged.org_id, charged.id, line.kind, line.purpose, line.label, line."amountMinor",
-      greatest(${pricing.dueDate}::date, (${now}::timestamptz at time zone organisations.timezone)::date), ${now}
+async function loadUncharged(context: Context, registrationIds: string[]): Promise<UnchargedRegistration[]> {
+  const { rows } = await sql<UnchargedRegistration>`
+    select charged.id, charged.org_id, pricing,
+      fee_minor, deposit_minor, sibling_discount_percent, extras, due_date, start_date,
+      array(select user_id from guardians where child_id = charged.child_id) as guardian_ids,
+      ${buildHasSiblingSql({ childId: sql.ref('charged.childId') })} as has_sibling,
+      (${getNow(context)}::timestamptz at time zone organisations.timezone)::date as today
     from registrations as charged
+    join sessions on sessions.id = charged.session_id
     join organisations on organisations.id = charged.org_id
-    cross join json_to_recordset(${JSON.stringify(lines)})
-      as line (kind line_item_kind, purpose line_item_purpose, label text, "amountMinor" bigint)
-    where charged.id = ${registrationId} and (${keepsLine})`.execute(context.db);
+    where charged.id = any(${registrationIds})
+    order by charged.sequence_number`.execute(context.db);
+  return rows;
 }
 
-/**
- * Charges registrations that have just taken a place, in the caller's transaction.
- * Passing `knownPricing` saves the query for their stored pricing.
- */
-export async function addCharges(context: Context, registrationIds: string[], knownPricing?: Pricing): Promise<void> {
-  const registrations = knownPricing
-    ? registrationIds.map((id) => ({ id, pricing: knownPricing }))
-    : await loadPricings(context, registrationIds);
-  // One at a time, because a sibling's discount depends on the lines of the child charged before.
-  for (const { id, pricing } of registrations) await insertCharges(context, id, pricing);
+async function insertCharges(context: Context, registrations: UnchargedRegistration[]): Promise<void> {
+  const createdAt = getNow(context);
+  const lines = registrations.flatMap((registration) => {
+    const { id: registrationId, orgId, hasSibling, today } = registration;
+    const pricing = registration.pricing ?? createPricing(registration);
+    const dueDate = pricing.dueDate > today ? pricing.dueDate : today;
+    return createQuote(pricing, hasSibling).lines.map((line) => ({
+      ...line,
+      orgId,
+      registrationId,
+      dueDate,
+      createdAt,
+    }));
+  });
+  for (const rows of chunk(lines, LINES_PER_INSERT)) await context.db.insertInto('lineItems').values(rows).execute();
+}
+
+/** Charges registrations that have just taken a place, in the caller's transaction. */
+export async function addCharges(context: Context, registrationIds: string[]): Promise<void> {
+  if (registrationIds.length === 0) return;
+  // A sibling's discount depends on the lines of the child charged before, so each pass charges one child per family.
+  const firstOfFamilies: UnchargedRegistration[] = [];
+  const deferredIds: string[] = [];
+  const seenGuardianIds = new Set<string>();
+  for (const registration of await loadUncharged(context, registrationIds)) {
+    if (registration.guardianIds.some((id) => seenGuardianIds.has(id))) deferredIds.push(registration.id);
+    else firstOfFamilies.push(registration);
+    for (const id of registration.guardianIds) seenGuardianIds.add(id);
+  }
+  await insertCharges(context, firstOfFamilies);
+  await addCharges(context, deferredIds);
 }
 
 /** Reverses the net charges of registrations that have just been cancelled. Their rows must be locked. */

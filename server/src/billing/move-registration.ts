@@ -9,8 +9,8 @@ import { recordAudit } from '../platform/audit';
 import { getNow, runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError } from '../platform/errors';
 import { changeStatus } from '../registration/change-status';
-import { createRegistration } from '../registration/create-registration';
-import { selectRegistrations } from '../registration/read-registrations';
+import { createRegistrations } from '../registration/create-registrations';
+import { getRegistration, selectRegistrations } from '../registration/read-registrations';
 import { getSession } from '../sessions/read-sessions';
 import { loadBalanceSummary } from './balance-queries';
 import { priceRegistration } from './charges';
@@ -100,17 +100,19 @@ export function moveRegistration(
     await changeStatus(context, [registrationId], 'cancel', {
       note: `The place has moved to ${session.name}, with anything already paid.`,
     });
-    const registration = await createRegistration(context, {
-      id,
-      session,
-      child: source.child,
-      status: source.status === 'accepted' ? 'accepted' : 'submitted',
-      consents: consents as ConsentRecord[],
-      pricing: priceRegistration(session, extraIds),
-    });
+    await createRegistrations(context, session, [
+      {
+        id,
+        child: source.child,
+        authorId: context.actor.userId,
+        status: source.status === 'accepted' ? 'accepted' : 'submitted',
+        consents: consents as ConsentRecord[],
+        pricing: priceRegistration(session, extraIds),
+      },
+    ]);
     await transferPayments(context, source, { registrationId: id, sessionName: session.name });
     await transferResolvedFailures(context, registrationId, id);
     await recordAudit(context, { action: 'registration.moved', subjectId: registrationId, details: { sessionId } });
-    return registration;
+    return getRegistration(context, { id });
   });
 }

@@ -8,8 +8,28 @@ import {
   type MedicalQuestion,
 } from '@bunkbell/core/medical/profile';
 import { takeRightWhile } from 'es-toolkit';
-import type { ActorContext } from '../platform/context';
+import type { AccessScope, Context } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
 import { RuleError } from '../platform/errors';
+
+/** A stored profile, and the answers that are about to replace it. */
+export interface ProfileRevision {
+  childId: string;
+  stored: MedicalProfile;
+  answers: MedicalAnswers;
+  editor: { userId: string; scope: AccessScope };
+  /** The version that the editor saw, if the request names one. */
+  baseUpdatedAt: string | null | undefined;
+  updatedAt: string;
+}
+
+interface PastChange {
+  childId: string;
+  byUserId: string;
+  at: string;
+  before: MedicalAnswers;
+  isUnseen: boolean;
+}
 
 const QUESTION_LABELS: Record<MedicalQuestion, string> = {
   allergies: 'allergies',
@@ -28,32 +48,32 @@ function createConflictError(stored: MedicalProfile, questions: readonly Medical
   );
 }
 
-/** Throws if saving `answers`, which were edited from the version `baseUpdatedAt`, would overwrite an unseen edit. */
-export async function assertNoEditConflict(
-  context: ActorContext,
-  stored: MedicalProfile,
-  answers: MedicalAnswers,
-  baseUpdatedAt: string | null | undefined,
-): Promise<void> {
-  if (!stored.updatedAt) return;
-  if (baseUpdatedAt === null) throw createConflictError(stored, MEDICAL_QUESTIONS);
-
-  const changes = await context.db
+/** The earlier changes to the profiles of `childIds`, oldest first. */
+export function loadChangeHistory({ db }: Context, childIds: string[]): Promise<PastChange[]> {
+  return db
     .selectFrom('medicalChanges')
-    .select(['byUserId', 'at', 'before', 'isUnseen'])
-    .where('childId', '=', stored.childId)
+    .select(['childId', 'byUserId', 'at', 'before', 'isUnseen'])
+    .where('childId', '=', matchAny(childIds))
     .orderBy('at')
     .$narrowType<{ before: MedicalAnswers }>()
     .execute();
+}
 
+/** Throws if saving `answers`, which were edited from the version `baseUpdatedAt`, would overwrite an unseen edit. */
+export function assertNoEditConflict(revision: ProfileRevision, history: PastChange[]): void {
+  const { stored, answers, baseUpdatedAt, editor } = revision;
+  if (!stored.updatedAt) return;
+  if (baseUpdatedAt === null) throw createConflictError(stored, MEDICAL_QUESTIONS);
+
+  const changes = history.filter(({ childId }) => childId === stored.childId);
   if (baseUpdatedAt) {
     const base = changes.find((change) => change.at > baseUpdatedAt)?.before ?? stored;
     const questions = listChangedQuestions(base, stored);
     if (questions.length > 0) throw createConflictError(stored, questions);
   } else {
     // Without a version, a guardian is assumed to know their own last save, and a medic all but the unseen edits.
-    const laterChanges = takeRightWhile(changes, (change) => change.byUserId !== context.actor.userId);
-    const base = laterChanges.find((change) => context.scope === 'family' || change.isUnseen)?.before ?? stored;
+    const laterChanges = takeRightWhile(changes, (change) => change.byUserId !== editor.userId);
+    const base = laterChanges.find((change) => editor.scope === 'family' || change.isUnseen)?.before ?? stored;
     const addedAllergies = subtractAllergies(stored.allergies, base.allergies);
     const droppedAllergies = subtractAllergies(addedAllergies, answers.allergies);
     if (droppedAllergies.length > 0) throw createConflictError(stored, ['allergies']);

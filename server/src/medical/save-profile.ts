@@ -1,23 +1,24 @@
 import {
   describeMedication,
   listChangedQuestions,
-  medicalAnswersSchema,
   type MedicalAnswers,
   type MedicalInput,
   type MedicalProfile,
   type Medication,
 } from '@bunkbell/core/medical/profile';
 import { uniqBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { isGuardianOf } from '../platform/access/resources';
-import { getNow, getToday, runInTransaction, type ActorContext } from '../platform/context';
-import { notifyGuardians } from '../platform/recipients';
-import { auditRecordChanges } from './audit-changes';
-import { assertNoEditConflict } from './edit-conflicts';
-import { notifyMedics } from './notify-medics';
+import { getNow, runInTransaction, type ActorContext, type OrganisationContext } from '../platform/context';
+import { matchAny } from '../platform/database/queries';
+import { ForbiddenError } from '../platform/errors';
+import { assertNoEditConflict, loadChangeHistory, type ProfileRevision } from './edit-conflicts';
 import { lockChildren } from './locks';
-import { loadProfile } from './read-profile';
+import { loadProfile, selectProfiles } from './read-profile';
+import { recordProfileChanges } from './record-changes';
+
+export interface ProfileEdit extends Pick<ProfileRevision, 'childId' | 'editor'> {
+  input: MedicalInput;
+}
 
 // `medications` is optional in requests, so omitting it must not leave a profile incomplete.
 const INITIAL_ANSWERS: MedicalAnswers = {
@@ -48,75 +49,77 @@ function applyInput(stored: MedicalAnswers, input: MedicalInput): MedicalAnswers
   };
 }
 
-function buildProfileUpsert(context: ActorContext, childId: string, answers: MedicalAnswers, updatedAt: string) {
-  const columns = { ...answers, medications: answers.medications && JSON.stringify(answers.medications), updatedAt };
-  return context.db
-    .insertInto('medicalProfiles')
-    .values({ ...columns, childId, orgId: context.actor.orgId })
-    .onConflict((conflict) => conflict.column('childId').doUpdateSet(columns));
-}
-
-/** The unexecuted statement that stores the profile of a child who is created in the same transaction. */
-export function buildProfileInsert(context: ActorContext, childId: string, input: MedicalInput) {
-  return buildProfileUpsert(context, childId, applyInput(INITIAL_ANSWERS, input), getNow(context));
-}
-
-/** Tests guardianship and not the caller's scope, because a medic can also be the child's parent. */
-async function isOwnChildInSession(context: ActorContext, childId: string): Promise<boolean> {
-  const registrations = await context.db
-    .selectFrom('registrations')
-    .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
-    .select(['registrations.status', 'sessions.status as sessionStatus', 'sessions.startDate'])
-    .where('childId', '=', childId)
-    .where(sql<boolean>`holds_place(registrations.status)`)
-    .where('sessions.status', '<>', 'closed')
-    .where(isGuardianOf(context.actor.userId, 'registrations.childId'))
-    .execute();
-  return registrations.some(
-    ({ status, sessionStatus, startDate }) =>
-      status === 'checkedIn' || sessionStatus === 'running' || startDate <= getToday(context),
-  );
-}
-
-async function recordChange(context: ActorContext, stored: MedicalProfile, answers: MedicalAnswers, at: string) {
-  const { childId } = stored;
-  const { orgId, userId } = context.actor;
-  const isUnseen = await isOwnChildInSession(context, childId);
-  const before = JSON.stringify(medicalAnswersSchema.parse(stored));
-  await context.db
-    .insertInto('medicalChanges')
-    .values({ orgId, childId, byUserId: userId, at, before, after: JSON.stringify(answers), isUnseen })
-    .execute();
-  await auditRecordChanges(context, [childId]);
-  await notifyGuardians(context, [{ childId }]);
-  if (isUnseen) {
-    await notifyMedics(context, orgId, {
-      title: 'Medical details changed',
-      body: 'A parent has changed the medical details of a child in a current session.',
-      screenPath: '/medical?tab=changes',
-    });
-  }
-}
-
-/** Saves in the caller's transaction. */
-export async function saveMedicalProfile(context: ActorContext, childId: string, input: MedicalInput): Promise<void> {
-  await lockChildren(context, [childId]);
-  const stored = await loadProfile(context, childId);
+function createRevision(context: OrganisationContext, profiles: MedicalProfile[], edit: ProfileEdit): ProfileRevision {
+  const { childId, editor, input } = edit;
+  const stored = profiles.find((profile) => profile.childId === childId);
+  if (!stored) throw new ForbiddenError();
   const answers = applyInput(stored.updatedAt ? stored : INITIAL_ANSWERS, input);
   // updatedAt doubles as the version, so it increases even when the clock does not.
   const earliestTime = stored.updatedAt ? Date.parse(stored.updatedAt) + 1 : 0;
   const updatedAt = new Date(Math.max(context.clock.now().getTime(), earliestTime)).toISOString();
+  return { childId, editor, stored, answers, baseUpdatedAt: input.updatedAt, updatedAt };
+}
 
-  if (listChangedQuestions(stored, answers).length > 0) {
-    await assertNoEditConflict(context, stored, answers, input.updatedAt);
-    await recordChange(context, stored, answers, updatedAt);
+async function upsertProfiles(
+  { db, actor }: OrganisationContext,
+  profiles: Pick<ProfileRevision, 'childId' | 'answers' | 'updatedAt'>[],
+): Promise<void> {
+  const rows = profiles.map(({ childId, answers, updatedAt }) => ({
+    ...answers,
+    medications: answers.medications && JSON.stringify(answers.medications),
+    childId,
+    orgId: actor.orgId,
+    updatedAt,
+  }));
+  await db
+    .insertInto('medicalProfiles')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column('childId').doUpdateSet((builder) => ({
+        allergies: builder.ref('excluded.allergies'),
+        conditions: builder.ref('excluded.conditions'),
+        medications: builder.ref('excluded.medications'),
+        dietary: builder.ref('excluded.dietary'),
+        gpDetails: builder.ref('excluded.gpDetails'),
+        updatedAt: builder.ref('excluded.updatedAt'),
+      })),
+    )
+    .execute();
+}
+
+/** Stores the first answers for children who were created in the caller's transaction. They are not a change. */
+export async function insertMedicalProfiles(context: OrganisationContext, edits: ProfileEdit[]): Promise<void> {
+  if (edits.length === 0) return;
+  const updatedAt = getNow(context);
+  const profiles = edits.map(({ childId, input }) => ({
+    childId,
+    answers: applyInput(INITIAL_ANSWERS, input),
+    updatedAt,
+  }));
+  await upsertProfiles(context, profiles);
+}
+
+/** Saves one edit per child, in the caller's transaction. Throws if any of them conflicts with an earlier save. */
+export async function saveMedicalProfiles(context: OrganisationContext, edits: ProfileEdit[]): Promise<void> {
+  if (edits.length === 0) return;
+  const childIds = edits.map(({ childId }) => childId);
+  await lockChildren(context, childIds);
+  const profiles = await selectProfiles(context).where('children.id', '=', matchAny(childIds)).execute();
+  const revisions = edits.map((edit) => createRevision(context, profiles, edit));
+
+  const changedRevisions = revisions.filter(({ stored, answers }) => listChangedQuestions(stored, answers).length > 0);
+  if (changedRevisions.length > 0) {
+    const history = await loadChangeHistory(context, childIds);
+    for (const revision of changedRevisions) assertNoEditConflict(revision, history);
+    await recordProfileChanges(context, changedRevisions);
   }
-  await buildProfileUpsert(context, childId, answers, updatedAt).execute();
+  await upsertProfiles(context, revisions);
 }
 
 export function updateMedicalProfile(outerContext: ActorContext, { id, ...input }: MedicalInput & { id: string }) {
   return runInTransaction(outerContext, async (context) => {
-    await saveMedicalProfile(context, id, input);
+    const editor = { userId: context.actor.userId, scope: context.scope };
+    await saveMedicalProfiles(context, [{ childId: id, editor, input }]);
     return loadProfile(context, id);
   });
 }

@@ -12,12 +12,22 @@ export interface AuditEntry {
   details?: AuditDetails;
 }
 
-export async function recordAudit(context: AuditContext, ...entries: AuditEntry[]): Promise<void> {
-  if (entries.length === 0) return;
+/** Records `entries` under the caller's name. */
+export function recordAudit(context: AuditContext, ...entries: AuditEntry[]): Promise<void> {
   const { orgId, userId } = context.actor;
+  const authoredEntries = entries.map((entry) => ({ ...entry, userId }));
+  return insertAuditEntries(context, orgId, authoredEntries);
+}
+
+export async function insertAuditEntries(
+  context: Context,
+  orgId: string,
+  entries: (AuditEntry & { userId: string | null })[],
+): Promise<void> {
+  if (entries.length === 0) return;
   const at = getNow(context);
   await context.db
     .insertInto('auditEntries')
-    .values(entries.map((entry) => ({ ...entry, orgId, userId, at, details: JSON.stringify(entry.details ?? {}) })))
+    .values(entries.map((entry) => ({ ...entry, orgId, at, details: JSON.stringify(entry.details ?? {}) })))
     .execute();
 }

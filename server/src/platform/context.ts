@@ -59,6 +59,11 @@ export interface ActorContext extends RequestContext {
   scope: AccessScope;
 }
 
+/** For work that may serve several users of one organisation at once, and so names each author explicitly. */
+export interface OrganisationContext extends Context {
+  actor: Pick<Actor, 'orgId' | 'timezone'>;
+}
+
 async function commitTransaction<C extends Context, Result>(context: C, work: (context: C) => Promise<Result>) {
   const callbacks: (() => void)[] = [];
   const result = await context.db
@@ -92,7 +97,7 @@ export function getNow(context: Context): string {
 }
 
 /** Today's date in the organisation's time zone. */
-export function getToday(context: ActorContext): string {
+export function getToday(context: OrganisationContext): string {
   return getZonedDate(context.clock.now(), context.actor.timezone);
 }
 

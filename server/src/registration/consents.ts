@@ -10,11 +10,11 @@ import { notifyGuardians } from '../platform/recipients';
 import { getSession } from '../sessions/read-sessions';
 import { selectRegistrations } from './read-registrations';
 
-/** Records the caller's answer to each of `sessionConsents`. Throws unless every required one is granted. */
+/** Records an answer to each of `sessionConsents`. Throws unless every required one is granted. */
 export function createConsentRecords(
-  context: ActorContext,
   sessionConsents: SessionConsent[],
   { consents: answers, consentTexts }: ConsentsInput,
+  signature: Pick<ConsentRecord, 'byUserId' | 'at'>,
 ): ConsentRecord[] {
   if (consentTexts && sessionConsents.some(({ key, text }) => consentTexts[key] !== text)) {
     const message = 'The camp has just changed its consents. Please read them again.';
@@ -24,7 +24,6 @@ export function createConsentRecords(
   if (Object.keys(fieldErrors).length > 0) {
     throw new HttpError(400, 'invalid_input', 'Tick each consent that the camp needs.', fieldErrors);
   }
-  const signature = { byUserId: context.actor.userId, at: getNow(context) };
   return sessionConsents.map((consent) => ({ ...consent, ...signature, granted: answers[consent.key] === true }));
 }
 
@@ -49,7 +48,9 @@ export function setConsents(
     if (!registration.childId || registration.status === 'cancelled' || session.status === 'closed') {
       throw new RuleError('registration_ended', 'This registration has ended, so its consents can’t change.');
     }
-    const consents = mergeConsentRecords(registration.consents, createConsentRecords(context, session.consents, input));
+    const signature = { byUserId: context.actor.userId, at: getNow(context) };
+    const newRecords = createConsentRecords(session.consents, input, signature);
+    const consents = mergeConsentRecords(registration.consents, newRecords);
     await context.db
       .updateTable('registrations')
       .set({ consents: JSON.stringify(consents) })

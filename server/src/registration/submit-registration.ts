@@ -1,51 +1,43 @@
-import { createQuote, type Pricing } from '@bunkbell/core/billing/quote';
 import type { Submission } from '@bunkbell/core/registration/inputs';
 import type { Registration } from '@bunkbell/core/registration/schemas';
-import { countAvailablePlaces, type Session } from '@bunkbell/core/sessions/schemas';
-import { priceRegistration } from '../billing/charges';
-import { buildProfileInsert, saveMedicalProfile } from '../medical/save-profile';
-import type { ActorContext } from '../platform/context';
-import { RuleError } from '../platform/errors';
-import { createConsentRecords } from './consents';
-import { createRegistration } from './create-registration';
-import { registerOnce, type KnownChild } from './register-once';
-import { buildNewChild, saveChildChanges, type NewChild } from './write-children';
+import { pick } from 'es-toolkit';
+import type { Pool } from 'pg';
+import { createBatchQueue } from '../platform/batch-queue';
+import { runInTransaction, type ActorContext, type OrganisationContext } from '../platform/context';
+import { storeSubmissions } from './store-submissions';
 
-function priceSubmission(session: Session, { extraIds, listPriceMinor }: Submission): Pricing {
-  const pricing = priceRegistration(session, extraIds);
-  if (listPriceMinor !== undefined && listPriceMinor !== createQuote(pricing, false).totalMinor) {
-    throw new RuleError('price_changed', 'The camp has just changed its prices. Check the total, then submit again.');
-  }
-  return pricing;
+// Bounds the time for which one transaction locks the session.
+const MAX_BATCH_SIZE = 200;
+
+interface SubmitRequest {
+  context: ActorContext;
+  submission: Submission;
 }
 
-function buildSubmittedChild(context: ActorContext, submission: Submission): NewChild {
-  const { child, emergencyContacts, collectors, medical } = submission;
-  const newChild = buildNewChild(context, context.actor.userId, { ...child, emergencyContacts, collectors });
-  if (medical) newChild.inserts.push(buildProfileInsert(context, newChild.id, medical));
-  return newChild;
+const queuesByPool = new WeakMap<Pool, (request: SubmitRequest) => Promise<Registration>>();
+
+function commitRequests(requests: [SubmitRequest, ...SubmitRequest[]]) {
+  const [firstRequest] = requests;
+  const actor = pick(firstRequest.context.actor, ['orgId', 'timezone']);
+  const sharedContext: OrganisationContext = { ...firstRequest.context, actor };
+  const { sessionId } = firstRequest.submission;
+  const submissions = requests.map(({ context, submission }) => ({ ...submission, parentId: context.actor.userId }));
+  return runInTransaction(sharedContext, (context) => storeSubmissions(context, sessionId, submissions));
 }
 
-async function updateKnownChild(context: ActorContext, knownChild: KnownChild, submission: Submission) {
-  const { child, emergencyContacts, collectors, medical } = submission;
-  await saveChildChanges(context, knownChild, { ...child, emergencyContacts, collectors });
-  if (medical) await saveMedicalProfile(context, knownChild.id, medical);
-  return { ...knownChild, ...child };
-}
-
-export function submitRegistration(outerContext: ActorContext, submission: Submission): Promise<Registration> {
-  const target = { ...submission, parentId: outerContext.actor.userId };
-  return registerOnce(outerContext, target, async (context, session, knownChild) => {
-    if (session.status !== 'open') {
-      const message = `Registration for ${session.name} has closed. Choose another session.`;
-      throw new RuleError('session_not_open', message, { sessionId: message });
-    }
-    const consents = createConsentRecords(context, session.consents, submission);
-    const pricing = priceSubmission(session, submission);
-    const child = knownChild
-      ? await updateKnownChild(context, knownChild, submission)
-      : buildSubmittedChild(context, submission);
-    const status = countAvailablePlaces(session) > 0 ? 'submitted' : 'waitlisted';
-    return createRegistration(context, { id: submission.id, child, session, status, consents, pricing });
+function createSubmitQueue() {
+  return createBatchQueue<SubmitRequest, Registration>({
+    maxBatchSize: MAX_BATCH_SIZE,
+    getQueueKey: ({ context, submission }) => `${context.actor.orgId}:${submission.sessionId}`,
+    // A parent's second form may repeat their first, which it can only see once that is stored.
+    getConflictKey: ({ context }) => context.actor.userId,
+    processBatch: commitRequests,
   });
+}
+
+/** Every form for a session needs its lock, so the forms that arrive while it is held share the next transaction. */
+export function submitRegistration(context: ActorContext, submission: Submission): Promise<Registration> {
+  const enqueueRequest = queuesByPool.get(context.pool) ?? createSubmitQueue();
+  queuesByPool.set(context.pool, enqueueRequest);
+  return enqueueRequest({ context, submission });
 }

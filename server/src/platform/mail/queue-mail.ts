@@ -13,24 +13,19 @@ export interface OutgoingMail {
   reference?: string;
 }
 
-/** The two parts of `queueMails`, to embed in a larger statement: an entry for its `with` list, and a query. */
-export function buildQueueMailsSql(context: Context, mails: OutgoingMail[], priority?: JobPriority) {
-  const mailsCte = sql`queued_mails as (
-    insert into mails (org_id, user_id, child_id, reference, content, created_at)
-    select users.org_id, users.id, mail."childId", mail.reference, mail.content, ${getNow(context)}
-    from json_to_recordset(${JSON.stringify(mails)}) as mail ("userId" uuid, "childId" uuid, reference text, content jsonb)
-    join users on users.id = mail."userId"
-    where users.id = any(${mails.map((mail) => mail.userId)}) and users.removed_at is null
-    returning json_build_object('mailId', id)
-  )`;
-  return { mailsCte, jobsQuery: buildEnqueueSql(deliverMailJob, sql`queued_mails`, priority) };
-}
-
 /** Queues one mail per entry in the caller's transaction. Entries for removed users are skipped. */
 export async function queueMails(context: Context, mails: OutgoingMail[], priority?: JobPriority): Promise<void> {
   if (mails.length === 0) return;
-  const { mailsCte, jobsQuery } = buildQueueMailsSql(context, mails, priority);
-  await sql`with ${mailsCte} ${jobsQuery}`.execute(context.db);
+  await sql`
+    with queued_mails as (
+      insert into mails (org_id, user_id, child_id, reference, content, created_at)
+      select users.org_id, users.id, mail."childId", mail.reference, mail.content, ${getNow(context)}
+      from json_to_recordset(${JSON.stringify(mails)}) as mail ("userId" uuid, "childId" uuid, reference text, content jsonb)
+      join users on users.id = mail."userId"
+      where users.id = any(${mails.map((mail) => mail.userId)}) and users.removed_at is null
+      returning json_build_object('mailId', id)
+    )
+    ${buildEnqueueSql(deliverMailJob, sql`queued_mails`, priority)}`.execute(context.db);
 }
 
 /** Deletes the unsent mails that match every field of `filter`. */

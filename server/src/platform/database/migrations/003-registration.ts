@@ -36,19 +36,6 @@ create table guardians (
 );
 create index on guardians (user_id);
 
--- Waits for the parent's other registrations, then returns their children. It is a function because the query that
--- follows the lock needs a snapshot of its own, which would otherwise cost a second round trip.
-create function lock_family(guardian_id uuid) returns json language plpgsql as $$
-begin
-  perform pg_advisory_xact_lock(hashtextextended(guardian_id::text, 0));
-  return (
-    select coalesce(json_agg(child), '[]') from (
-      select id, first_name, last_name, dob from children
-      where id = any(array(select child_id from guardians where user_id = guardian_id))
-    ) as child
-  );
-end $$;
-
 create table registrations (
   id uuid primary key default gen_random_uuid(),
   org_id uuid not null references organisations,
@@ -96,11 +83,6 @@ begin
 end $$;
 
 -- A registration is never deleted and never changes session.
-create trigger count_status_change after update of status on registrations
-for each row execute function update_session_counters();
-
--- Deferred, so that a submit locks the session's row only during its commit. When the last place has gone meanwhile,
--- the commit fails on sessions_within_capacity.
-create constraint trigger count_new_registration after insert on registrations deferrable initially deferred
+create trigger update_session_counters after insert or update of status on registrations
 for each row execute function update_session_counters();
 `;
