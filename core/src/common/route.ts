@@ -20,6 +20,8 @@ export interface Route {
   /** Makes the request multipart, with the upload in the part named `file`. */
   upload?: { maxBytes: number };
   output: z.ZodType | 'file';
+  /** A large optional field of `output`. Responses that hold the same object in it share one encoding of that object. */
+  sharedField?: string;
   /** Set on a write that must not broadcast `data.changed`: it changes nothing shared, or publishes its own events. */
   skipsChangeEvent?: boolean;
 }

@@ -4,7 +4,7 @@ import { doseRecordSchema } from './facts';
 import { scheduledOrderSchema } from './orders';
 import { medicalAnswersSchema, medicalProfileSchema } from './profile';
 
-const medicalChangeSchema = z.object({
+export const medicalChangeSchema = z.object({
   id: z.string(),
   childId: z.string(),
   byUserName: z.string(),
@@ -22,8 +22,10 @@ export const medicationReviewSchema = z.object({
   declineReason: z.string().nullable(),
 });
 
+export const rosterProfileSchema = medicalProfileSchema.extend({ mustSeeMedic: z.boolean() });
+
 export const medicalRosterSchema = z.object({
-  profiles: z.array(medicalProfileSchema.extend({ mustSeeMedic: z.boolean() })),
+  profiles: z.array(rosterProfileSchema),
   orders: z.array(scheduledOrderSchema),
   changes: z.array(medicalChangeSchema),
   reviews: z.array(medicationReviewSchema),

@@ -15,7 +15,7 @@ export interface FactKind {
   /** The roles that may download and upload it. */
   access: readonly Role[];
   /** The fact as stored. */
-  schema: z.ZodType<BaseFact>;
+  schema: z.ZodType<BaseFact> & Pick<z.ZodObject, 'shape'>;
   /** Absent for a kind that only the server writes. */
   upload?: {
     schema: z.ZodType<{ id: string }>;

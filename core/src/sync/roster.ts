@@ -3,12 +3,13 @@ import { ALL_ROLES } from '../accounts/roles';
 import { bandsRosterFields } from '../bands/sync';
 import { instantSchema } from '../common/fields';
 import { medicalRosterFields } from '../medical/sync';
+import { outingSchema, rosterShiftSchema } from '../schedule/schemas';
 import { SESSION_STATUSES } from '../sessions/status';
 
 /** The registration statuses of the children on a roster. */
 export const ROSTER_STATUSES = ['accepted', 'checkedIn', 'checkedOut'] as const;
 
-const childSchema = z.object({
+export const rosterChildSchema = z.object({
   id: z.string(),
   registrationId: z.string(),
   firstName: z.string(),
@@ -42,7 +43,7 @@ export const rosterSchema = z.object({
     status: z.enum(SESSION_STATUSES),
   }),
   /** Sorted by name. */
-  children: z.array(childSchema),
+  children: z.array(rosterChildSchema),
   groups: z.array(
     z.object({
       id: z.string(),
@@ -53,20 +54,8 @@ export const rosterSchema = z.object({
     }),
   ),
   rooms: z.array(z.object({ id: z.string(), name: z.string(), building: z.string() })),
-  outings: z.array(
-    z.object({
-      id: z.string(),
-      groupId: z.string(),
-      title: z.string(),
-      place: z.string(),
-      startAt: instantSchema,
-      endAt: instantSchema,
-      leaderId: z.string().nullable(),
-    }),
-  ),
-  shifts: z.array(
-    z.object({ id: z.string(), userId: z.string(), role: z.string(), startAt: instantSchema, endAt: instantSchema }),
-  ),
+  outings: z.array(outingSchema.omit({ sessionId: true })),
+  shifts: z.array(rosterShiftSchema.omit({ sessionId: true })),
   staff: z.array(
     z.object({ id: z.string(), name: z.string(), phone: z.string().nullable(), roles: z.array(z.enum(ALL_ROLES)) }),
   ),

@@ -54,6 +54,7 @@ export const syncRoutes = {
       isComplete: z.boolean(),
       cursor: z.string(),
     }),
+    sharedField: 'roster',
   },
   startSync: {
     method: 'POST',

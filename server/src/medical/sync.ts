@@ -1,4 +1,5 @@
 import type { medicalFactKinds, medicalRosterFields } from '@bunkbell/core/medical/sync';
+import type { Roster } from '@bunkbell/core/sync/roster';
 import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import type { FactStores, RosterPart, RosterSession } from '../sync/fact-store';
@@ -26,9 +27,11 @@ export async function loadMedicalRoster(
   context: ActorContext,
   session: RosterSession,
 ): Promise<RosterPart<typeof medicalRosterFields>> {
-  if (!context.actor.roles.includes('medic')) return {};
-  const medical = await loadMedicalSection(context, session);
+  return context.actor.roles.includes('medic') ? { medical: await loadMedicalSection(context, session) } : {};
+}
+
+export async function auditRosterDownload(context: ActorContext, { session, medical }: Roster): Promise<void> {
+  if (!medical) return;
   const details = { childCount: medical.profiles.length };
   await recordAudit(context, { action: 'session.medicalRecordsDownloaded', subjectId: session.id, details });
-  return { medical };
 }

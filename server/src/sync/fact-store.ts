@@ -1,7 +1,7 @@
 import type { BaseFact, FactKind, FactKindTable } from '@bunkbell/core/sync/fact-kind';
 import type { FactSet, UploadRecords } from '@bunkbell/core/sync/facts';
 import type { Roster } from '@bunkbell/core/sync/roster';
-import type { Expression, SqlBool } from 'kysely';
+import type { AliasableExpression, Expression, SqlBool } from 'kysely';
 import type * as z from 'zod';
 import type { AuditEntry } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
@@ -21,7 +21,7 @@ export interface FactReader<Fact = BaseFact> {
   /** It has `session_id` and `xid` columns. */
   table: keyof DB;
   /** A Kysely query on `table`, without an alias. */
-  selectFacts(context: ActorContext): { where(condition: Expression<SqlBool>): { execute(): Promise<Fact[]> } };
+  selectFacts(context: ActorContext): { where(condition: Expression<SqlBool>): AliasableExpression<Fact> };
   /** Recorded for each download that holds any fact. */
   downloadAuditAction?: AuditEntry['action'];
 }

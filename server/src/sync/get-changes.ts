@@ -1,14 +1,24 @@
 import { hasAnyRole, STAFF_ROLES } from '@bunkbell/core/accounts/roles';
-import { createEmptyFactSet, FACT_KIND_NAMES, FACT_KINDS, type FactKindName } from '@bunkbell/core/sync/facts';
+import type { RouteOutput } from '@bunkbell/core/common/route';
+import {
+  createEmptyFactSet,
+  FACT_KIND_NAMES,
+  FACT_KINDS,
+  type FactKindName,
+  type FactSet,
+} from '@bunkbell/core/sync/facts';
 import type { syncRoutes } from '@bunkbell/core/sync/routes';
 import { sql, type SqlBool } from 'kysely';
 import type { HandlerInput } from '../platform/area';
 import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
+import { fetchBulkRows } from '../platform/database/bulk-rows';
 import { ForbiddenError } from '../platform/errors';
 import { isSessionReadable } from '../sessions/visibility';
 import { FACT_STORES } from './fact-stores';
 import { loadSharedRoster } from './roster-cache';
+
+type ChangesRoute = typeof syncRoutes.getChanges;
 
 /** `<xid>.<roster version>.<roles>` */
 const CURSOR_PATTERN = /^([1-9]\d{0,17})\.(\d+)\.([a-z-]+)$/;
@@ -53,7 +63,7 @@ function getSyncState(context: ActorContext, sessionId: string, kindNames: FactK
 async function loadFacts(context: ActorContext, name: FactKindName, sessionId: string, sinceXid?: string) {
   const store = FACT_STORES[name];
   const condition = buildFactCondition(name, sessionId, sinceXid);
-  const facts = await store.selectFacts(context).where(condition).execute();
+  const facts = await fetchBulkRows(context.db, store.selectFacts(context).where(condition), FACT_KINDS[name].schema);
   if (store.downloadAuditAction && facts.length > 0) {
     const details = { kind: name, count: facts.length };
     await recordAudit(context, { action: store.downloadAuditAction, subjectId: sessionId, details });
@@ -61,29 +71,38 @@ async function loadFacts(context: ActorContext, name: FactKindName, sessionId: s
   return facts;
 }
 
-export async function getChanges(context: ActorContext, input: HandlerInput<typeof syncRoutes.getChanges>) {
+/** Skips the kinds whose entry in `changeFlags` is false. */
+async function loadFactSet(
+  context: ActorContext,
+  sessionId: string,
+  { kindNames, changeFlags, sinceXid }: { kindNames: FactKindName[]; changeFlags: boolean[]; sinceXid?: string },
+): Promise<FactSet> {
+  const factsByKind: Record<string, unknown[]> = {};
+  for (const [index, name] of kindNames.entries()) {
+    // A mark may be newer than `changeFlags`, and must not arrive without a withdrawal that was stored before it.
+    const mayHaveChanged = changeFlags[index] || (name === 'markWithdrawals' && 'rollMarks' in factsByKind);
+    if (mayHaveChanged) factsByKind[name] = await loadFacts(context, name, sessionId, sinceXid);
+  }
+  return { ...createEmptyFactSet(), ...factsByKind };
+}
+
+export async function getChanges(
+  context: ActorContext,
+  input: HandlerInput<ChangesRoute>,
+): Promise<RouteOutput<ChangesRoute>> {
   const { sessionId } = input;
   const { roles } = context.actor;
   const roleKey = STAFF_ROLES.filter((role) => roles.includes(role)).join('-');
   const kindNames = FACT_KIND_NAMES.filter((name) => hasAnyRole(roles, FACT_KINDS[name].access));
-  const claimedCursor = parseCursor(input.cursor, roleKey);
-  const state = await getSyncState(context, sessionId, kindNames, claimedCursor?.xid);
-
+  const cursor = parseCursor(input.cursor, roleKey);
+  const state = await getSyncState(context, sessionId, kindNames, cursor?.xid);
   // A cursor ahead of the database was issued before a restore from backup.
-  const cursor = claimedCursor && BigInt(claimedCursor.xid) <= BigInt(state.nextXid) ? claimedCursor : undefined;
-  const factsByKind: Record<string, unknown[]> = {};
-  for (const [index, name] of kindNames.entries()) {
-    // A mark may be newer than `changeFlags`, and must not arrive without a withdrawal that was stored before it.
-    const mayHaveChanged = state.changeFlags[index] || (name === 'markWithdrawals' && 'rollMarks' in factsByKind);
-    if (cursor && !mayHaveChanged) continue;
-    factsByKind[name] = await loadFacts(context, name, sessionId, cursor?.xid);
-  }
+  if (cursor && BigInt(cursor.xid) > BigInt(state.nextXid)) return getChanges(context, { sessionId });
+
   const hasRosterChanged = cursor?.rosterVersion !== state.rosterVersion;
-  return {
-    ...createEmptyFactSet(),
-    ...factsByKind,
-    roster: hasRosterChanged ? await loadSharedRoster(context, sessionId, state.rosterVersion) : undefined,
-    isComplete: !cursor,
-    cursor: `${state.nextXid}.${state.rosterVersion}.${roleKey}`,
-  };
+  const [factSet, roster] = await Promise.all([
+    loadFactSet(context, sessionId, { kindNames, changeFlags: state.changeFlags, sinceXid: cursor?.xid }),
+    hasRosterChanged ? loadSharedRoster(context, sessionId, state.rosterVersion) : undefined,
+  ]);
+  return { ...factSet, roster, isComplete: !cursor, cursor: `${state.nextXid}.${state.rosterVersion}.${roleKey}` };
 }

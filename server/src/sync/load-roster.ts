@@ -1,27 +1,40 @@
 import { STAFF_ROLES, type Role } from '@bunkbell/core/accounts/roles';
-import { addCalendarDays, countDaysBetween, getAgeOnDate } from '@bunkbell/core/common/dates';
-import { ROSTER_STATUSES, type RollCallSlot, type Roster, type RosterChild } from '@bunkbell/core/sync/roster';
+import { addCalendarDays, countDaysBetween } from '@bunkbell/core/common/dates';
+import {
+  ROSTER_STATUSES,
+  rosterChildSchema,
+  type RollCallSlot,
+  type Roster,
+  type RosterChild,
+} from '@bunkbell/core/sync/roster';
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
 import { loadBandsRoster } from '../bands/sync';
 import { loadMedicalRoster } from '../medical/sync';
 import type { ActorContext } from '../platform/context';
+import { fetchBulkRows } from '../platform/database/bulk-rows';
 import { toInstant } from '../platform/zoned-time';
-import { HAS_ALLERGY, WITHHELD_CONSENTS } from '../registration/child-columns';
+import { AGE_AT_SESSION, HAS_ALLERGY, WITHHELD_CONSENTS } from '../registration/child-columns';
 import { getSession } from '../sessions/read-sessions';
 import type { RosterSession } from './fact-store';
 
-async function loadChildren({ db, actor }: ActorContext, session: RosterSession): Promise<RosterChild[]> {
-  const rows = await db
+const nonMedicChildSchema = rosterChildSchema.omit({ dob: true });
+
+function loadChildren({ db, actor }: ActorContext, sessionId: string): Promise<RosterChild[]> {
+  const query = db
     .selectFrom('registrations')
     .innerJoin('children', 'children.id', 'registrations.childId')
+    .innerJoin('sessions', 'sessions.id', 'registrations.sessionId')
     .select(['children.id', 'firstName', 'lastName', 'dob', 'photoId', 'emergencyContacts', 'collectors'])
-    .select(['registrations.id as registrationId', 'status', 'groupId', 'roomId'])
+    .select(['registrations.id as registrationId', 'registrations.status', 'groupId', 'roomId'])
     .select([
+      AGE_AT_SESSION.as('age'),
       HAS_ALLERGY.as('hasAllergy'),
+      // An accepted child's only check-in is one that was undone.
       sql<string | null>`(
         select max(at) from status_changes
         where child_id = children.id and registration_id = registrations.id and status = 'checkedIn'
+          and registrations.status <> 'accepted'
       )`.as('checkedInAt'),
       sql<RosterChild['guardians']>`(
         select coalesce(json_agg(json_build_object('id', id, 'name', name, 'phone', phone) order by search_name), '[]')
@@ -30,20 +43,12 @@ async function loadChildren({ db, actor }: ActorContext, session: RosterSession)
       )`.as('guardians'),
       WITHHELD_CONSENTS.as('withheldConsents'),
     ])
-    .where('sessionId', '=', session.id)
-    .where('status', 'in', ROSTER_STATUSES)
+    .where('sessionId', '=', sessionId)
+    .where('registrations.status', 'in', ROSTER_STATUSES)
     .orderBy('searchName')
     .orderBy('children.id')
-    .$narrowType<Pick<RosterChild, 'status' | 'emergencyContacts' | 'collectors'>>()
-    .execute();
-  const isMedic = actor.roles.includes('medic');
-  return rows.map((row) => ({
-    ...row,
-    age: getAgeOnDate(row.dob, session.startDate),
-    dob: isMedic ? row.dob : undefined,
-    // An accepted child's only check-in is one that was undone.
-    checkedInAt: row.status === 'accepted' ? null : row.checkedInAt,
-  }));
+    .$narrowType<Pick<RosterChild, 'status' | 'emergencyContacts' | 'collectors'>>();
+  return fetchBulkRows(db, query, actor.roles.includes('medic') ? rosterChildSchema : nonMedicChildSchema);
 }
 
 async function loadCancelledChildIds({ db }: ActorContext, sessionId: string): Promise<string[]> {
@@ -109,7 +114,7 @@ function listRollCallSlots(session: RosterSession, times: string[], timeZone: st
 export async function loadRoster(context: ActorContext, sessionId: string): Promise<Roster> {
   const session = await getSession(context, { id: sessionId });
   const [children, cancelledChildIds, staff, allocation, schedule, bands, medical] = await Promise.all([
-    loadChildren(context, session),
+    loadChildren(context, sessionId),
     loadCancelledChildIds(context, sessionId),
     loadStaff(context),
     loadAllocation(context, sessionId),

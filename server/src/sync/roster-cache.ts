@@ -1,27 +1,42 @@
 import type { Roster } from '@bunkbell/core/sync/roster';
+import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
-import type { ActorContext } from '../platform/context';
+import { auditRosterDownload } from '../medical/sync';
+import { getToday, type ActorContext } from '../platform/context';
 import { loadRoster } from './load-roster';
 
-const CACHE_LIFETIME_MS = 10_000;
+const CACHE_OPTIONS = { max: 16, ttl: 60_000, ttlAutopurge: true };
 
-const cachesByPool = new WeakMap<Pool, Map<string, Promise<Roster>>>();
+interface CacheEntry {
+  versionKey: string;
+  roster: Promise<Roster>;
+}
 
-/** After a change every phone asks for the same roster at once, so they share one load. */
-export function loadSharedRoster(context: ActorContext, sessionId: string, rosterVersion: number): Promise<Roster> {
-  const { roles } = context.actor;
-  // Each download of medical records is audited under its own user.
-  if (roles.includes('medic')) return loadRoster(context, sessionId);
+const cachesByPool = new WeakMap<Pool, LRUCache<string, CacheEntry>>();
 
-  const cache = cachesByPool.get(context.pool) ?? new Map<string, Promise<Roster>>();
+/** Keeps one version for each session and set of roles. */
+function getCachedRoster(context: ActorContext, sessionId: string, rosterVersion: number): Promise<Roster> {
+  const cache = cachesByPool.get(context.pool) ?? new LRUCache<string, CacheEntry>(CACHE_OPTIONS);
   cachesByPool.set(context.pool, cache);
-  const cacheKey = [sessionId, rosterVersion, ...roles].join();
-  const cachedRoster = cache.get(cacheKey);
-  if (cachedRoster) return cachedRoster;
+  const cacheKey = [sessionId, ...context.actor.roles].join();
+  // The range of a medic's dose schedule moves with the date.
+  const versionKey = [rosterVersion, getToday(context)].join();
+  const cachedEntry = cache.get(cacheKey);
+  if (cachedEntry?.versionKey === versionKey) return cachedEntry.roster;
 
   const roster = loadRoster(context, sessionId);
-  const evictRoster = () => cache.delete(cacheKey);
-  cache.set(cacheKey, roster);
-  roster.then(() => setTimeout(evictRoster, CACHE_LIFETIME_MS).unref(), evictRoster);
+  cache.set(cacheKey, { versionKey, roster });
+  roster.catch(() => cache.delete(cacheKey));
+  return roster;
+}
+
+/** After a change every phone asks for the same roster at once, so those with the same roles share one object. */
+export async function loadSharedRoster(
+  context: ActorContext,
+  sessionId: string,
+  rosterVersion: number,
+): Promise<Roster> {
+  const roster = await getCachedRoster(context, sessionId, rosterVersion);
+  await auditRosterDownload(context, roster);
   return roster;
 }

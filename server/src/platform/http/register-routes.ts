@@ -1,13 +1,14 @@
 import { TEAM_ROLES } from '@bunkbell/core/accounts/roles';
 import type { Route } from '@bunkbell/core/common/route';
-import contentDisposition from 'content-disposition';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import * as z from 'zod';
 import { authenticateToken } from '../access/authenticate';
 import { assertReferencesDeclared, authoriseReferences, authoriseRoles } from '../access/authorise';
-import { mergeAreaSection, type Area, type FileDownload } from '../area';
+import { mergeAreaSection, type Area } from '../area';
 import type { ActorContext, Context, RequestContext } from '../context';
 import { publishEvent } from '../realtime/publish';
 import { readRawInput } from './read-input';
+import { sendOutput } from './send-output';
 
 type AnyRequestContext = RequestContext | ActorContext;
 type AnyHandler = (context: AnyRequestContext, input: object) => Promise<unknown>;
@@ -23,16 +24,8 @@ async function createRequestContext(
   return { ...requestContext, actor, scope: authoriseRoles(actor, route.access) };
 }
 
-function sendOutput(reply: FastifyReply, route: Route, result: unknown): FastifyReply {
-  if (route.output === 'file') {
-    const { fileName, contentType, bytes } = result as FileDownload;
-    return reply.type(contentType).header('content-disposition', contentDisposition(fileName)).send(bytes);
-  }
-  // Parsing drops every field that the contract does not name, so a wide query cannot leak one.
-  const output = route.output.safeParse(result);
-  if (!output.success)
-    throw new Error(`Output of ${route.method} ${route.path} violates its schema: ${output.error.message}`);
-  return reply.send(output.data);
+function compileSchemas({ input, output, ...route }: Route): Route {
+  return { ...route, input: z.compile(input), output: output === 'file' ? output : z.compile(output) };
 }
 
 function publishChangeEvent(context: ActorContext): void {
@@ -47,7 +40,8 @@ export function registerRoutes(http: FastifyInstance, context: Context, areas: A
   http.decorateRequest('requestContext', null);
 
   for (const area of areas) {
-    for (const [routeName, route] of Object.entries(area.routes)) {
+    for (const [routeName, contract] of Object.entries(area.routes)) {
+      const route = compileSchemas(contract);
       assertReferencesDeclared(route, resources);
       const handleRoute = area.handlers[routeName] as AnyHandler;
       http.route({
