@@ -1,6 +1,6 @@
 import type { EmergencyAction } from '@bunkbell/core/emergency/actions';
 import { applyEmergencyFacts } from '@bunkbell/core/emergency/apply-facts';
-import { deriveBoard, listRollCallIds } from '@bunkbell/core/emergency/board';
+import { deriveBoard, listRollCallIds, type BoardFacts } from '@bunkbell/core/emergency/board';
 import { isDeclared, type Emergency } from '@bunkbell/core/emergency/emergency';
 import { isEqual, sortBy } from 'es-toolkit';
 import { sql } from 'kysely';
@@ -47,15 +47,26 @@ async function applyStatusChange(context: ActorContext, change: EmergencyChange)
 
 /**
  * Decides the session's undecided starts, applies `actions`, and alerts whoever must know. The caller holds
- * `lockSessionEmergencies`. Returns the emergencies that changed, and why any action was refused.
+ * `lockSessionEmergencies`. An end is checked against the stored board together with `unstoredFacts`. Returns the
+ * emergencies that changed, and why any action was refused.
  */
-export async function decideEmergencies(context: ActorContext, sessionId: string, actions: EmergencyAction[]) {
+export async function decideEmergencies(
+  context: ActorContext,
+  sessionId: string,
+  actions: EmergencyAction[],
+  unstoredFacts: Pick<BoardFacts, 'marks' | 'withdrawals'> = { marks: [], withdrawals: [] },
+) {
   const stored = await selectEmergencies(context).where('sessionId', '=', sessionId).execute();
   const openRollCallIds = stored
     .filter(({ status }) => status === 'active' || status === 'pending' || status === 'undecided')
     .flatMap(({ id }) => listRollCallIds(id, stored));
-  const facts =
+  const storedFacts =
     actions.some(({ kind }) => kind === 'end') && (await loadBoardFacts(context, sessionId, openRollCallIds));
+  const facts = storedFacts && {
+    ...storedFacts,
+    marks: [...storedFacts.marks, ...unstoredFacts.marks],
+    withdrawals: [...storedFacts.withdrawals, ...unstoredFacts.withdrawals],
+  };
   const { emergencies, refusalCodesByActionId } = applyEmergencyFacts(
     stored,
     actions,

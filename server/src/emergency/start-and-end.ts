@@ -27,7 +27,7 @@ export async function startEmergency(
     // The time is read under the lock, so that the start follows an end that is committing.
     await lockSessionEmergencies(context, [fields.sessionId]);
     const start = { ...fields, id, startedAt: getNow(context) };
-    const emergencies = await storeStarts(context, [start], [], createRouteReporter(context));
+    const emergencies = await storeStarts(context, [start], {}, createRouteReporter(context));
     if (emergencies.length === 0) throw new ForbiddenError();
     publishFacts(context, { emergencies });
   });

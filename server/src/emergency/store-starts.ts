@@ -1,5 +1,5 @@
-import type { EmergencyActionInput } from '@bunkbell/core/emergency/actions';
 import { createUndecidedEmergency, type Emergency, type EmergencyStart } from '@bunkbell/core/emergency/emergency';
+import type { UploadRecords } from '@bunkbell/core/sync/facts';
 import type { ActorContext } from '../platform/context';
 import { decideEmergencies } from './decide-emergencies';
 import { lockSessionEmergencies } from './locks';
@@ -22,16 +22,16 @@ async function insertStart({ db, actor }: ActorContext, start: EmergencyStart): 
 }
 
 /**
- * Stores and decides `starts`. The actions of the same upload take part, because an end or a stand-down changes what
- * a start means. They are stored later, when applying them again changes nothing.
+ * Stores and decides `starts`. The other records of the same upload take part, because an end or a stand-down changes
+ * what a start means, and an end depends on the marks. They are stored later, when applying them again changes nothing.
  */
 export async function storeStarts(
   context: ActorContext,
   starts: EmergencyStart[],
-  actionRecords: EmergencyActionInput[],
+  { emergencyActions = [], rollMarks = [], markWithdrawals = [] }: Partial<UploadRecords>,
   reporter: StoreReporter,
 ): Promise<Emergency[]> {
-  const { orgId } = context.actor;
+  const { orgId, userId } = context.actor;
   const startIds = starts.map(({ id }) => id);
   const claimedSessionIds = starts.map(({ sessionId }) => sessionId);
   const sessions = await context.db
@@ -44,10 +44,14 @@ export async function storeStarts(
   await lockSessionEmergencies(context, sessionIds);
   for (const start of starts) if (sessionIds.includes(start.sessionId)) await insertStart(context, start);
 
-  const actions = await listPermittedActions(context, actionRecords);
+  const actions = await listPermittedActions(context, emergencyActions);
+  const unstoredFacts = {
+    marks: rollMarks.map((mark) => ({ ...mark, byUserId: userId })),
+    withdrawals: markWithdrawals,
+  };
   for (const sessionId of sessionIds) {
     const sessionActions = actions.filter((action) => action.sessionId === sessionId);
-    const { changedEmergencies } = await decideEmergencies(context, sessionId, sessionActions);
+    const { changedEmergencies } = await decideEmergencies(context, sessionId, sessionActions, unstoredFacts);
     reporter.addFacts({ emergencies: changedEmergencies.filter(({ id }) => !startIds.includes(id)) });
   }
   return selectEmergencies(context).where('id', 'in', startIds).where('orgId', '=', orgId).execute();

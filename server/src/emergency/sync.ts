@@ -9,7 +9,7 @@ export const emergencyFactStores: FactStores<typeof emergencyFactKinds> = {
   emergencies: {
     table: 'emergencies',
     selectFacts: selectEmergencies,
-    storeFacts: (context, starts, upload) => storeStarts(context, starts, upload.records.emergencyActions, upload),
+    storeFacts: (context, starts, upload) => storeStarts(context, starts, upload.records, upload),
   },
   emergencyActions: { table: 'emergencyActions', selectFacts: selectEmergencyActions, storeFacts: storeActions },
   markWithdrawals: { table: 'markWithdrawals', selectFacts: selectMarkWithdrawals, storeFacts: storeWithdrawals },
