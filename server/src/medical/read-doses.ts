@@ -28,15 +28,21 @@ export function selectOrders({ db }: Context) {
     ]);
 }
 
-/** The orders that overlap the scope's dates, oldest first. */
-export async function loadScheduledOrders(context: Context, scope: ScheduleScope): Promise<ScheduledOrder[]> {
-  let query = selectOrders(context)
+/** The orders of the children who hold a place in the session, oldest first. */
+export function selectSessionOrders(context: Context, sessionId: string) {
+  return selectOrders(context)
     .innerJoin('registrations', 'registrations.childId', 'medicationOrders.childId')
     .select('registrations.id as registrationId')
-    .where('registrations.sessionId', '=', scope.sessionId)
+    .where('registrations.sessionId', '=', sessionId)
     .where(sql<boolean>`holds_place(registrations.status)`)
-    .where('medicationOrders.endDate', '>=', scope.startDate)
-    .orderBy('medicationOrders.createdAt');
+    .orderBy('medicationOrders.createdAt')
+    .orderBy('medicationOrders.endedAt')
+    .orderBy('medicationOrders.id');
+}
+
+/** The orders that overlap the scope's dates, oldest first. */
+export async function loadScheduledOrders(context: Context, scope: ScheduleScope): Promise<ScheduledOrder[]> {
+  let query = selectSessionOrders(context, scope.sessionId).where('medicationOrders.endDate', '>=', scope.startDate);
   if (scope.childIds) query = query.where('medicationOrders.childId', '=', matchAny(scope.childIds));
   const orders = await query.execute();
 

@@ -2,6 +2,7 @@ import { findOutingClashes, findShiftClashes, type Period } from '@bunkbell/core
 import type { scheduleRoutes } from '@bunkbell/core/schedule/routes';
 import type { DaySchedule } from '@bunkbell/core/schedule/schemas';
 import { groupBy } from 'es-toolkit';
+import { sql } from 'kysely';
 import { IS_CURRENT_STAFF } from '../accounts/staff';
 import type { HandlerInput } from '../platform/area';
 import type { ActorContext } from '../platform/context';
@@ -88,4 +89,24 @@ export async function listClashes(context: ActorContext, input: HandlerInput<typ
       ? findShiftClashes(candidate, await listShifts(context, candidate))
       : findOutingClashes(candidate, await listOutings(context, candidate)),
   };
+}
+
+export function selectSessionOutings({ db }: ActorContext, sessionId: string) {
+  return db
+    .selectFrom('outings')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .where(sql<boolean>`(select deleted_at is null from groups where id = group_id)`)
+    .orderBy('startAt')
+    .orderBy('id');
+}
+
+export function selectSessionShifts({ db }: ActorContext, sessionId: string) {
+  return db
+    .selectFrom('rosterShifts')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .where(sql<boolean>`(select removed_at is null from users where id = user_id)`)
+    .orderBy('startAt')
+    .orderBy('id');
 }

@@ -15,6 +15,7 @@ import type { ActorContext } from '../platform/context';
 import { fetchBulkRows } from '../platform/database/bulk-rows';
 import { toInstant } from '../platform/zoned-time';
 import { AGE_AT_SESSION, HAS_ALLERGY, WITHHELD_CONSENTS } from '../registration/child-columns';
+import { selectSessionOutings, selectSessionShifts } from '../schedule/read-schedule';
 import { getSession } from '../sessions/read-sessions';
 import type { RosterSession } from './fact-store';
 
@@ -85,22 +86,10 @@ async function loadAllocation({ db }: ActorContext, sessionId: string): Promise<
   };
 }
 
-async function loadSchedule({ db }: ActorContext, sessionId: string): Promise<Pick<Roster, 'outings' | 'shifts'>> {
+async function loadSchedule(context: ActorContext, sessionId: string): Promise<Pick<Roster, 'outings' | 'shifts'>> {
   return {
-    outings: await db
-      .selectFrom('outings')
-      .selectAll()
-      .where('sessionId', '=', sessionId)
-      .where(sql<boolean>`(select deleted_at is null from groups where id = group_id)`)
-      .orderBy('startAt')
-      .execute(),
-    shifts: await db
-      .selectFrom('rosterShifts')
-      .selectAll()
-      .where('sessionId', '=', sessionId)
-      .where(sql<boolean>`(select removed_at is null from users where id = user_id)`)
-      .orderBy('startAt')
-      .execute(),
+    outings: await selectSessionOutings(context, sessionId).execute(),
+    shifts: await selectSessionShifts(context, sessionId).execute(),
   };
 }
 

@@ -1,6 +1,6 @@
 import { TEAM_ROLES } from '@bunkbell/core/accounts/roles';
 import type { Route } from '@bunkbell/core/common/route';
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { authenticateToken } from '../access/authenticate';
 import { assertReferencesDeclared, authoriseReferences, authoriseRoles } from '../access/authorise';
