@@ -58,6 +58,8 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 for (const name of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
   NativeModules[name] = { open: jest.fn(), dismiss: jest.fn() };
 }
+// On Node 24, Jest reads every lazy global, which loads FileReader and so requires this module.
+NativeModules.FileReaderModule = {};
 installNativeNetwork();
 AppState.currentState = 'active';
 Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
