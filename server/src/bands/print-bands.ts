@@ -3,19 +3,26 @@ import { groupActiveBands } from '@bunkbell/core/bands/band-status';
 import type { bandsRoutes } from '@bunkbell/core/bands/routes';
 import type { Band } from '@bunkbell/core/bands/schemas';
 import { getFullName } from '@bunkbell/core/registration/child';
+import { chunk, zip } from 'es-toolkit';
 import { randomBytes } from 'node:crypto';
 import { getOrganisation } from '../accounts/profile';
 import type { FileDownload, HandlerInput } from '../platform/area';
 import { getNow, runInTransaction, type ActorContext } from '../platform/context';
 import { RuleError, TooLargeError } from '../platform/errors';
-import { renderPdf } from '../platform/pdf/render-pdf';
-import { drawBandSheets, SHEET_MARGIN, type PrintedBand } from './band-sheet';
+import { createThreadTask } from '../platform/thread-pool';
+import type { BandLabels, BandSheetsTask } from './render-band-sheets.worker';
+import type { QrShape } from './render-qr-codes.worker';
 import { lockBands, saveBandChanges } from './save-bands';
 import { loadBandsRoster } from './sync';
 
 const MAX_PRINTED_BANDS = 1000;
+const QR_CODES_PER_TASK = 100;
 
 type PrintInput = HandlerInput<typeof bandsRoutes.printBands>;
+type PrintedBand = BandLabels & { qrText: string };
+
+const renderQrCodes = createThreadTask<string[], QrShape[]>(import.meta.url, 'render-qr-codes');
+const renderBandSheets = createThreadTask<BandSheetsTask, Uint8Array>(import.meta.url, 'render-band-sheets');
 
 function createPrintedBandId(): string {
   return PRINTED_BAND_ID_PREFIX + randomBytes(8).toString('hex').toUpperCase();
@@ -68,13 +75,15 @@ async function issuePrintedBands(context: ActorContext, input: PrintInput): Prom
   }));
 }
 
+async function addQrShapes(bands: PrintedBand[]): Promise<BandSheetsTask['bands']> {
+  const qrShapes = await renderQrCodes(bands.map(({ qrText }) => qrText));
+  return zip(bands, qrShapes).map(([band, qrShape]) => ({ ...band, qrShape }));
+}
+
 export async function printBands(context: ActorContext, input: PrintInput): Promise<FileDownload> {
   const bands = await runInTransaction(context, (transactionContext) => issuePrintedBands(transactionContext, input));
   const camp = await getOrganisation(context, context.actor.orgId);
-  return renderPdf(context, {
-    fileName: 'QR bands.pdf',
-    title: 'QR bands',
-    barePageMargins: SHEET_MARGIN,
-    content: await drawBandSheets(bands, camp),
-  });
+  const sheetBands = (await Promise.all(chunk(bands, QR_CODES_PER_TASK).map(addQrShapes))).flat();
+  const bytes = await renderBandSheets({ bands: sheetBands, camp });
+  return { fileName: 'QR bands.pdf', contentType: 'application/pdf', bytes: Buffer.from(bytes) };
 }

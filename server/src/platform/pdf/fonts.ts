@@ -41,7 +41,7 @@ const chooseFont = memoize((character: string): FontName => {
   return fontNames.find((name) => openFont(name).hasGlyphForCodePoint(character.codePointAt(0) ?? 0)) ?? DEFAULT_FONT;
 });
 
-function splitIntoFontRuns(text: string): { text: string; font: FontName }[] {
+export function splitIntoFontRuns(text: string): { text: string; font: FontName }[] {
   const runs: { text: string; font: FontName }[] = [];
   for (const character of text) {
     const font = chooseFont(character);

@@ -1,6 +1,6 @@
 import { formatCalendarDate } from '@bunkbell/core/common/date-format';
 import { getZonedTime } from '@bunkbell/core/common/dates';
-import type { Content, Margins, PageOrientation } from 'pdfmake/interfaces';
+import type { Content, PageOrientation } from 'pdfmake/interfaces';
 import type { FileDownload } from '../area';
 import { getNow, getToday, type ActorContext } from '../context';
 import { createThreadTask } from '../thread-pool';
@@ -12,8 +12,6 @@ interface PdfDocument {
   orientation?: PageOrientation;
   /** pdfmake nodes as plain data, without functions. The named styles are `heading`, `soft`, `good` and `danger`. */
   content: Content[];
-  /** Leaves out the title block and the footer, as a sheet of labels needs, and sets the page margins. */
-  barePageMargins?: Margins;
 }
 
 export type PdfTask = PdfDocument & { organisationName: string; footerText: string };

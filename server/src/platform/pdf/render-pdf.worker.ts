@@ -61,12 +61,9 @@ function createHouseLayout({ title, subtitle, organisationName, footerText, cont
 }
 
 export default function renderPdfTask(task: PdfTask): Promise<Uint8Array> {
-  const layout = task.barePageMargins
-    ? { pageMargins: task.barePageMargins, content: assignFonts(task.content) }
-    : createHouseLayout(task);
   return pdfmake
     .createPdf({
-      ...layout,
+      ...createHouseLayout(task),
       info: { title: task.title, author: task.organisationName, creator: 'Bunkbell' },
       language: 'en-GB',
       pageSize: 'A4',
