@@ -1,12 +1,12 @@
 import { TEAM_ROLES } from '@bunkbell/core/accounts/roles';
 import type { Route } from '@bunkbell/core/common/route';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import * as z from 'zod';
 import { authenticateToken } from '../access/authenticate';
 import { assertReferencesDeclared, authoriseReferences, authoriseRoles } from '../access/authorise';
 import { mergeAreaSection, type Area } from '../area';
 import type { ActorContext, Context, RequestContext } from '../context';
 import { publishEvent } from '../realtime/publish';
+import { getCompiledSchema } from './compiled-schemas';
 import { readRawInput } from './read-input';
 import { sendOutput } from './send-output';
 
@@ -24,10 +24,6 @@ async function createRequestContext(
   return { ...requestContext, actor, scope: authoriseRoles(actor, route.access) };
 }
 
-function compileSchemas({ input, output, ...route }: Route): Route {
-  return { ...route, input: z.compile(input), output: output === 'file' ? output : z.compile(output) };
-}
-
 function publishChangeEvent(context: ActorContext): void {
   const { orgId, userId } = context.actor;
   publishEvent(context, { orgId, roles: TEAM_ROLES }, { type: 'data.changed' });
@@ -40,8 +36,7 @@ export function registerRoutes(http: FastifyInstance, context: Context, areas: A
   http.decorateRequest('requestContext', null);
 
   for (const area of areas) {
-    for (const [routeName, contract] of Object.entries(area.routes)) {
-      const route = compileSchemas(contract);
+    for (const [routeName, route] of Object.entries(area.routes)) {
       assertReferencesDeclared(route, resources);
       const handleRoute = area.handlers[routeName] as AnyHandler;
       http.route({
@@ -55,7 +50,7 @@ export function registerRoutes(http: FastifyInstance, context: Context, areas: A
           const requestContext = request.getDecorator<AnyRequestContext>('requestContext');
           const { fields, file } = await readRawInput(request, route);
           if ('actor' in requestContext) await authoriseReferences(requestContext, route, fields, resources);
-          const input = route.input.parse(fields);
+          const input = getCompiledSchema(route.input).parse(fields);
           const result = await handleRoute(requestContext, file ? { ...input, file } : input);
           if ('actor' in requestContext && route.method !== 'GET' && !route.skipsChangeEvent) {
             publishChangeEvent(requestContext);

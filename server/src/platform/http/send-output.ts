@@ -4,13 +4,14 @@ import contentDisposition from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import type * as z from 'zod';
 import type { FileDownload } from '../area';
+import { getCompiledSchema } from './compiled-schemas';
 import { completeGzip, completeJson, encodeField, type EncodedField } from './shared-field';
 
 const encodedFieldsByValue = new WeakMap<object, EncodedField>();
 
 /** Parsing drops every field that the contract does not name, so a wide query cannot leak one. */
 function parseOutput<Schema extends z.ZodType>(route: Route, schema: Schema, value: unknown): z.output<Schema> {
-  const output = schema.safeParse(value);
+  const output = getCompiledSchema(schema).safeParse(value);
   if (!output.success)
     throw new Error(`Output of ${route.method} ${route.path} violates its schema: ${output.error.message}`);
   return output.data;
