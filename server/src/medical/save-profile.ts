@@ -109,7 +109,8 @@ export async function saveMedicalProfiles(context: OrganisationContext, edits: P
 
   const changedRevisions = revisions.filter(({ stored, answers }) => listChangedQuestions(stored, answers).length > 0);
   if (changedRevisions.length > 0) {
-    const history = await loadChangeHistory(context, childIds);
+    const changedChildIds = changedRevisions.map(({ childId }) => childId);
+    const history = await loadChangeHistory(context, changedChildIds);
     for (const revision of changedRevisions) assertNoEditConflict(revision, history);
     await recordProfileChanges(context, changedRevisions);
   }
