@@ -79,7 +79,7 @@ test('a pull that overlaps an upload never has a withdrawn safe mark without its
   const selectMarks = vi
     .spyOn(FACT_STORES.rollMarks, 'selectFacts')
     .mockImplementationOnce((context) => selectFacts(context).where(sql`not exists (select from query_gate)`));
-  await sql`create table query_gate ()`.execute(server.db);
+  await sql`create table if not exists query_gate ()`.execute(server.db);
   const gate = await server.db.startTransaction().execute();
   await sql`lock table query_gate`.execute(gate);
 
