@@ -1,8 +1,7 @@
 import type { medicalFactKinds, medicalRosterFields } from '@bunkbell/core/medical/sync';
-import type { Roster } from '@bunkbell/core/sync/roster';
-import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import type { FactStores, RosterPart, RosterSession } from '../sync/fact-store';
+import { auditEntriesDownload } from './audit-downloads';
 import { selectClinicVisits, selectDoseRecords } from './read-facts';
 import { loadMedicalSection } from './read-roster';
 import { selectWinningDoseRecords, storeClinicVisits, storeDoseRecords } from './store-facts';
@@ -11,14 +10,14 @@ export const medicalFactStores: FactStores<typeof medicalFactKinds> = {
   doseRecords: {
     table: 'doseRecords',
     selectFacts: selectDoseRecords,
-    downloadAuditAction: 'session.medicalEntriesDownloaded',
+    auditDownload: auditEntriesDownload,
     storeFacts: storeDoseRecords,
     selectWinners: selectWinningDoseRecords,
   },
   clinicVisits: {
     table: 'clinicVisits',
     selectFacts: selectClinicVisits,
-    downloadAuditAction: 'session.medicalEntriesDownloaded',
+    auditDownload: auditEntriesDownload,
     storeFacts: storeClinicVisits,
   },
 };
@@ -28,10 +27,4 @@ export async function loadMedicalRoster(
   session: RosterSession,
 ): Promise<RosterPart<typeof medicalRosterFields>> {
   return context.actor.roles.includes('medic') ? { medical: await loadMedicalSection(context, session) } : {};
-}
-
-export async function auditRosterDownload(context: ActorContext, { session, medical }: Roster): Promise<void> {
-  if (!medical) return;
-  const details = { childCount: medical.profiles.length };
-  await recordAudit(context, { action: 'session.medicalRecordsDownloaded', subjectId: session.id, details });
 }

@@ -3,7 +3,6 @@ import type { FactSet, UploadRecords } from '@bunkbell/core/sync/facts';
 import type { Roster } from '@bunkbell/core/sync/roster';
 import type { AliasableExpression, Expression, SqlBool } from 'kysely';
 import type * as z from 'zod';
-import type { AuditEntry } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import type { DB } from '../platform/database/tables';
 
@@ -22,8 +21,8 @@ export interface FactReader<Fact = BaseFact> {
   table: keyof DB;
   /** A Kysely query on `table`, without an alias. */
   selectFacts(context: ActorContext): { where(condition: Expression<SqlBool>): AliasableExpression<Fact> };
-  /** Recorded for each download that holds any fact. */
-  downloadAuditAction?: AuditEntry['action'];
+  /** Runs for each download, before the facts are sent. */
+  auditDownload?(context: ActorContext, sessionId: string, details: { kind: string; count: number }): Promise<void>;
 }
 
 export interface FactWriter<Input = { id: string }, Fact = BaseFact> {

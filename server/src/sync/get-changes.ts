@@ -10,7 +10,6 @@ import {
 import type { syncRoutes } from '@bunkbell/core/sync/routes';
 import { sql, type SqlBool } from 'kysely';
 import type { HandlerInput } from '../platform/area';
-import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import { fetchBulkRows } from '../platform/database/bulk-rows';
 import { ForbiddenError } from '../platform/errors';
@@ -64,10 +63,7 @@ async function loadFacts(context: ActorContext, name: FactKindName, sessionId: s
   const store = FACT_STORES[name];
   const condition = buildFactCondition(name, sessionId, sinceXid);
   const facts = await fetchBulkRows(context.db, store.selectFacts(context).where(condition), FACT_KINDS[name].schema);
-  if (store.downloadAuditAction && facts.length > 0) {
-    const details = { kind: name, count: facts.length };
-    await recordAudit(context, { action: store.downloadAuditAction, subjectId: sessionId, details });
-  }
+  await store.auditDownload?.(context, sessionId, { kind: name, count: facts.length });
   return facts;
 }
 

@@ -2,9 +2,9 @@ import type { Page } from '@bunkbell/core/common/paging';
 import type { SessionPageInput } from '@bunkbell/core/sync/list-routes';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectSessionBands } from '../bands/sync';
+import { auditEntriesDownload } from '../medical/audit-downloads';
 import { selectSessionOrders } from '../medical/read-doses';
 import { selectClinicVisits, selectDoseRecords } from '../medical/read-facts';
-import { recordAudit } from '../platform/audit';
 import type { ActorContext } from '../platform/context';
 import { fetchPage } from '../platform/database/queries';
 import { selectSessionOutings, selectSessionShifts } from '../schedule/read-schedule';
@@ -26,10 +26,7 @@ function createListHandler<Tables, From extends keyof Tables, Row>(
   ): Promise<Page<Row>> {
     await getReadableSession(context, sessionId);
     const page = await fetchPage(selectRecords(context, sessionId), pageInput);
-    if (medicalKind && page.items.length > 0) {
-      const details = { kind: medicalKind, count: page.items.length };
-      await recordAudit(context, { action: 'session.medicalEntriesDownloaded', subjectId: sessionId, details });
-    }
+    if (medicalKind) await auditEntriesDownload(context, sessionId, { kind: medicalKind, count: page.items.length });
     return page;
   };
 }

@@ -1,7 +1,7 @@
 import type { Roster } from '@bunkbell/core/sync/roster';
 import { LRUCache } from 'lru-cache';
 import type { Pool } from 'pg';
-import { auditRosterDownload } from '../medical/sync';
+import { auditRosterDownload } from '../medical/audit-downloads';
 import { getToday, type ActorContext } from '../platform/context';
 import { loadRoster } from './load-roster';
 
